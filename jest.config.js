@@ -1,0 +1,38 @@
+// Name prefixes of the packages that ship ES modules or JSX, which Jest must transform.
+const UNCOMPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@rneui',
+  'toastify-react-native',
+  'supercluster',
+  'kdbush',
+  'geokdbush',
+  'tinyqueue',
+  'p-queue',
+  'p-timeout',
+];
+
+const createProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.test.js'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  // p-queue starts its tasks in a microtask.
+  fakeTimers: { doNotFake: ['queueMicrotask', 'nextTick'] },
+  setupFiles: ['react-native-gesture-handler/jestSetup', './test/setupNativeModules.js'],
+  setupFilesAfterEnv: ['./test/failOnConsoleOutput.js'],
+});
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The first whole-app test of a run also pays for transforming the modules that it loads.
+  testTimeout: 60_000,
+};

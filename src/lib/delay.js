@@ -1,0 +1,4 @@
+export const delay = (durationMs) =>
+  new Promise((resolve) => {
+    setTimeout(resolve, durationMs);
+  });

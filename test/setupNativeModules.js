@@ -1,0 +1,11 @@
+import { AbortController, AbortSignal } from 'abort-controller/dist/abort-controller';
+
+// React Native installs this polyfill, which lacks `throwIfAborted` and `reason`.
+Object.assign(global, { AbortController, AbortSignal });
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  // eslint-disable-next-line import-x/no-unresolved -- The resolver does not read .tsx files.
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
