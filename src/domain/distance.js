@@ -14,6 +14,10 @@ export const getDistanceM = (from, to) => {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(latSine ** 2 + latCosines * lonSine ** 2));
 };
 
+/** Returns the length in metres of `line`, a Point array. */
+export const getLineLengthM = (line) =>
+  line.slice(1).reduce((lengthM, end, index) => lengthM + getDistanceM(line[index], end), 0);
+
 export const interpolatePoint = (start, end, fraction) => ({
   lat: start.lat + (end.lat - start.lat) * fraction,
   lon: start.lon + (end.lon - start.lon) * fraction,
