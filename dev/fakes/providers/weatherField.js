@@ -33,12 +33,16 @@ export const createWeatherField = (point, nowMs) => {
       Math.sin((FULL_TURN * hour) / periodHours - radiansPerDegree * (point.lat + point.lon / 2));
     const winterFraction = getWinterFraction(timeMs);
 
-    // The mountains are always wet and Stockholm starts dry: one demo trip of each kind.
-    const dryWeight = stockholmWeight * clamp(2 - (timeMs - nowMs) / (10 * HOUR_MS), 0, 1);
+    // Returns 1 for `holdHours` from `nowMs`, then falls to 0 over the same duration.
+    const getFadeOut = (holdHours) => clamp(2 - (timeMs - nowMs) / (holdHours * HOUR_MS), 0, 1);
+
+    // The mountains start wet and Stockholm starts dry, which gives one demo trip of each kind.
+    const stormWeight = mountainWeight * getFadeOut(24);
+    const dryWeight = stockholmWeight * getFadeOut(10);
     const frontStrength = 0.6 * getWave(59, 0.55) + 0.4 * getWave(17, 0.8);
     const unsettledness =
-      frontStrength * (1 - 0.7 * mountainWeight - 0.7 * dryWeight) +
-      1.1 * mountainWeight -
+      frontStrength * (1 - 0.7 * stormWeight - 0.7 * dryWeight) +
+      1.1 * stormWeight -
       0.2 * dryWeight;
 
     const julyTempC = 19 - 0.45 * degreesNorth;
@@ -54,7 +58,7 @@ export const createWeatherField = (point, nowMs) => {
 
     return {
       tempC,
-      windMs: 4.2 + 1.6 * frontStrength + 1.5 * getWave(43, 0.4) + 7 * mountainWeight,
+      windMs: 4.2 + 1.6 * frontStrength + 1.5 * getWave(43, 0.4) + 7 * stormWeight,
       windDirDeg: (230 + 110 * getWave(101, 0.2) + 35 * getWave(23, 0.3)) % 360,
       humidityPct: clamp(66 + 14 * winterFraction + 16 * unsettledness, 30, 99),
       cloudFraction: clamp(0.62 + unsettledness, 0, 1),
