@@ -1,0 +1,1 @@
+export const UPGRADED_ROADS = [];
