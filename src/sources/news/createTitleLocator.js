@@ -6,7 +6,8 @@ const AMBIGUOUS_NAMES = new Set(
 // Adjacent capitalized words form one name, so "Anna Lund", "Malmö FF" and "Kalmar län" do not
 // name a town, and "Upplands Väsby" does.
 const PROPER_NAME_PATTERN = /\p{Lu}\p{L}+(?:[ -]\p{Lu}\p{L}+)*(?: län(?!\p{L}))?/gu;
-const LEADING_WORD_PATTERN = /^(?:Centrala|Från|Hela|På|Till) /;
+// Words that are capitalized only because they start the title.
+const LEADING_WORD_PATTERN = /^(?:Centrala|Från|Hela|Linjen|På|Sträckan|Till) /;
 
 /**
  * Returns `findNamedPlaces(title)`, which lists the members of `places` that a title names, in order of
