@@ -1,0 +1,37 @@
+/** Invented reports as `[type, summary]`. */
+export const POLICE_REPORTS = [
+  ['Trafikolycka', 'Två personbilar har kolliderat i en korsning. Ingen uppges vara skadad.'],
+  ['Trafikolycka', 'Påkörning bakifrån vid ett trafikljus. Köer på platsen.'],
+  ['Trafikolycka', 'En buss och en skåpbil har stött ihop i en cirkulationsplats.'],
+  [
+    'Trafikolycka, personskada',
+    'En cyklist har blivit påkörd och förs lindrigt skadad till sjukhus.',
+  ],
+  ['Trafikolycka, singel', 'En bil har glidit ner i diket. Föraren har tagit sig ut på egen hand.'],
+  ['Trafikolycka, vilt', 'En bilist har kört på ett rådjur. Eftersöksjägare är kallad.'],
+  ['Trafikolycka, smitning från', 'En parkerad bil har blivit påkörd. Polisen söker vittnen.'],
+  ['Trafikkontroll', 'Hastighetskontroll utanför en skola. Sex förare fick böter.'],
+  ['Trafikkontroll', 'Drygt åttio förare fick blåsa vid en nykterhetskontroll. Alla var nyktra.'],
+  ['Rattfylleri', 'En bil som vinglade stoppas av en patrull. Föraren tas med för provtagning.'],
+  ['Olovlig körning', 'En förare som stoppas vid infarten visar sig sakna körkort.'],
+  ['Misshandel', 'Bråk utanför en restaurang. En person har gripits.'],
+  ['Misshandel', 'En man har blivit slagen vid en busshållplats. Polisen hör vittnen.'],
+  ['Olaga hot', 'Personal i en butik har hotats av en kund, som avvisats från platsen.'],
+  ['Bråk', 'Flera patruller skickas till resecentrum efter larm om bråk. Läget är nu lugnt.'],
+  ['Stöld', 'Verktyg har stulits ur en hantverkarbil på en byggarbetsplats.'],
+  ['Stöld', 'Två elcyklar har försvunnit från ett låst cykelrum.'],
+  ['Inbrott', 'Ett tiotal källarförråd har brutits upp i ett flerfamiljshus.'],
+  ['Inbrott, försök', 'Brytmärken har upptäckts på altandörren till en villa.'],
+  ['Motorfordon, anträffat stulet', 'En efterlyst släpvagn har hittats på en pendlarparkering.'],
+  ['Rån, försök', 'En person har försökt råna en kiosk men lämnat platsen utan byte.'],
+  ['Brand', 'Det brinner i en container. Räddningstjänsten har branden under kontroll.'],
+  ['Brand', 'Rökutveckling från ett kök. Trapphuset har utrymts och ingen är skadad.'],
+  ['Skadegörelse', 'Flera rutor har krossats på en idrottshall.'],
+  ['Försvunnen person', 'Den äldre man som saknades har hittats välbehållen.'],
+  ['Bedrägeri', 'Flera äldre har blivit uppringda av falska banktjänstemän. Lägg på luren.'],
+  ['Narkotikabrott', 'Misstänkt narkotika tas i beslag vid en kontroll i centrum.'],
+  ['Arbetsplatsolycka', 'En person har fallit från en stege och förs vaken till sjukhus.'],
+  ['Djur', 'Tre hästar har rymt från en hage. Ägaren är på plats.'],
+];
+
+export const NIGHT_SUMMARY_REPORT = ['Sammanfattning natt', 'Några av nattens ärenden i länet.'];
