@@ -2,4 +2,5 @@
 export const createGeocodeSource = ({ gazetteer }) => ({
   searchPlaces: async (query, options) => gazetteer.searchPlaces(query, options),
   findNearestPlace: async (point) => gazetteer.findNearestPlace(point),
+  findPlacesWithin: async (point, radiusM) => gazetteer.findPlacesWithin(point, radiusM),
 });
