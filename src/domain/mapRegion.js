@@ -2,7 +2,7 @@ import { METRES_PER_LATITUDE_DEGREE, RADIANS_PER_DEGREE } from './distance';
 
 /** @typedef {{ lat: number, lon: number, latDelta: number, lonDelta: number }} Region */
 
-const MIN_RADIUS_M = 1000;
+const DEFAULT_MIN_RADIUS_M = 1000;
 const PADDING_FACTOR = 1.35;
 
 /** Returns the region that contains the circle of `radiusM` around `point`. */
@@ -18,13 +18,17 @@ const getRange = (values) => {
 };
 
 /** Returns a region that contains `points`, a non-empty array, with padding on every side. */
-export const getRegionForPoints = (points) => {
+export const getRegionForPoints = (points, minRadiusM = DEFAULT_MIN_RADIUS_M) => {
   const latRange = getRange(points.map(({ lat }) => lat));
   const lonRange = getRange(points.map(({ lon }) => lon));
-  const minRegion = getRegionAround({ lat: latRange.center, lon: lonRange.center }, MIN_RADIUS_M);
+  const minRegion = getRegionAround({ lat: latRange.center, lon: lonRange.center }, minRadiusM);
   return {
     ...minRegion,
     latDelta: Math.max(minRegion.latDelta, latRange.span * PADDING_FACTOR),
     lonDelta: Math.max(minRegion.lonDelta, lonRange.span * PADDING_FACTOR),
   };
 };
+
+export const isPointInRegion = ({ lat, lon }, region) =>
+  Math.abs(lat - region.lat) <= region.latDelta / 2 &&
+  Math.abs(lon - region.lon) <= region.lonDelta / 2;

@@ -1,0 +1,109 @@
+import { getPoliceCategory, POLICE_CATEGORIES } from './policeEvents';
+import { TRAFFIC_CATEGORIES } from './trafficIncidents';
+import { HOUR_MS } from '../lib/durations';
+
+/**
+ * @typedef {object} MapItem A police event, a traffic incident or an article on the map.
+ * @property {string} id Unique across the layers.
+ * @property {'police' | 'news' | 'traffic'} layer
+ * @property {string} type A value of MAP_TYPES_BY_LAYER, or 'news.article'.
+ * @property {number} lat
+ * @property {number} lon
+ * @property {number} startMs
+ * @property {number} endMs Equal to `startMs`, except for a traffic incident.
+ * @property {object} record The PoliceEvent, TrafficIncident or NewsArticle.
+ */
+
+export const MAP_LAYERS = ['police', 'news', 'traffic'];
+export const MAP_WINDOWS_H = [1, 6, 24, 72];
+
+const LONG_TERM_TYPE = 'traffic.longTerm';
+
+/** The types that the filter offers. Articles have no types. */
+export const MAP_TYPES_BY_LAYER = {
+  police: POLICE_CATEGORIES.map((category) => `police.${category}`),
+  traffic: [...TRAFFIC_CATEGORIES.map((category) => `traffic.${category}`), LONG_TERM_TYPE],
+};
+
+export const DEFAULT_HIDDEN_TYPES = [LONG_TERM_TYPE];
+
+const createItem = (record, { layer, key, type, startMs, endMs = startMs }) => ({
+  id: `${layer}:${key}`,
+  layer,
+  type,
+  lat: record.lat,
+  lon: record.lon,
+  startMs,
+  endMs,
+  record,
+});
+
+const createPoliceItem = (event) =>
+  createItem(event, {
+    layer: 'police',
+    key: event.id,
+    type: `police.${getPoliceCategory(event)}`,
+    startMs: Date.parse(event.occurredAt),
+  });
+
+const createTrafficItem = (incident) =>
+  createItem(incident, {
+    layer: 'traffic',
+    key: incident.id,
+    type: incident.isLongTerm ? LONG_TERM_TYPE : `traffic.${incident.category}`,
+    startMs: Date.parse(incident.startTime),
+    endMs: incident.endTime === null ? Infinity : Date.parse(incident.endTime),
+  });
+
+const createNewsItem = (article) =>
+  createItem(article, {
+    layer: 'news',
+    key: article.url,
+    type: 'news.article',
+    startMs: Date.parse(article.seenAt),
+  });
+
+/** Articles without a position are left out. Of two records with one id, the later one is kept. */
+export const createMapItems = ({ policeEvents = [], incidents = [], articles = [] }) => {
+  const items = [
+    ...policeEvents.map(createPoliceItem),
+    ...incidents.map(createTrafficItem),
+    ...articles.filter(({ lat }) => lat !== null).map(createNewsItem),
+  ];
+  return [...new Map(items.map((item) => [item.id, item])).values()];
+};
+
+/**
+ * Returns the items that overlap the last `windowH` hours. Only a traffic incident can be planned
+ * for the future; another item that is later than `nowMs` is new, and the device clock is behind.
+ */
+export const selectItemsInWindow = (items, windowH, nowMs) =>
+  items.filter(
+    ({ layer, startMs, endMs }) =>
+      endMs >= nowMs - windowH * HOUR_MS && (layer !== 'traffic' || startMs <= nowMs),
+  );
+
+/** `layers` is `{ police, news, traffic }`, each a boolean. */
+export const selectVisibleItems = (items, { layers, hiddenTypes }) =>
+  items.filter(({ layer, type }) => layers[layer] && !hiddenTypes.includes(type));
+
+/** Returns the number of items of each type. A type without items has no key. */
+export const countItemsByType = (items) =>
+  items.reduce((countByType, { type }) => {
+    countByType[type] = (countByType[type] ?? 0) + 1;
+    return countByType;
+  }, {});
+
+export const sortItemsNewestFirst = (items) =>
+  [...items].sort((first, second) => second.startMs - first.startMs);
+
+const TOWN_RADIUS_M = 5000;
+const COUNTY_RADIUS_M = 45_000;
+
+/** Returns the radius of the area that the position of `item` stands for, or null when it is exact. */
+export const getAreaRadiusM = ({ layer, record }) => {
+  if (layer === 'traffic') {
+    return null;
+  }
+  return record.locationPrecision === 'county' ? COUNTY_RADIUS_M : TOWN_RADIUS_M;
+};
