@@ -2,13 +2,17 @@
 import { writeFileSync } from 'node:fs';
 
 import { correctPlaces } from './correctPlaces.mjs';
+import { createCountryBorders } from './createCountryBorders.mjs';
 import { createCountryNames } from './createCountryNames.mjs';
 import { createTable, toMunicipalityRecord } from './createTable.mjs';
 import { readGeoNames } from './readGeoNames.mjs';
 import { readMunicipalities } from './readMunicipalities.mjs';
-import { readResorts } from './readResorts.mjs';
+import { readStations } from './readStations.mjs';
 import { selectPlaces } from './selectPlaces.mjs';
+import { LOCALITIES, RESORTS } from './stationPlaces.mjs';
 import { translateNames } from './translateNames.mjs';
+
+const ODBL_NOTICE = 'ODbL 1.0: https://opendatacommons.org/licenses/odbl/1-0/';
 
 const writeAsset = (fileName, value) => {
   const json = `${JSON.stringify(value)}\n`;
@@ -24,12 +28,17 @@ if (!localeDirectory) {
 const places = translateNames(selectPlaces(correctPlaces(readGeoNames())), localeDirectory);
 const municipalities = readMunicipalities(places);
 const { rows, searchIndex } = createTable(places, municipalities);
+const createStationTable = (stationPlaces) => ({
+  licence: `Extract of Trainline stations, ${ODBL_NOTICE}`,
+  ...createTable(readStations(stationPlaces), municipalities),
+});
 
 writeAsset('gazetteer.json', { municipalities: municipalities.map(toMunicipalityRecord), rows });
 writeAsset('gazetteerSearchIndex.json', searchIndex);
-writeAsset('resorts.json', {
-  licence:
-    'Extract of Trainline stations, ODbL 1.0: https://opendatacommons.org/licenses/odbl/1-0/',
-  ...createTable(readResorts(), municipalities),
+writeAsset('resorts.json', createStationTable(RESORTS));
+writeAsset('localities.json', createStationTable(LOCALITIES));
+writeAsset('countryBorders.json', {
+  licence: `© OpenStreetMap contributors, ${ODBL_NOTICE}`,
+  features: createCountryBorders(),
 });
 writeAsset('countryNames.json', createCountryNames(places));

@@ -8,6 +8,8 @@ const DROPPED_IDS = new Set([
   2723488, // Bara in Nyköping, with the population of Bara in Skåne.
   2677640, // Skillinge in Kungsör, with the population of Skillinge in Skåne.
   2675691, // Södra Sandby on Öland, with the population of Södra Sandby in Skåne.
+  2712627, // Gärsnäs in Säffle, with the population of Gärsnäs in Skåne.
+  2668422, // Tollered, 24 km from its position.
 ]);
 
 const CORRECTIONS_BY_ID = {
@@ -15,9 +17,18 @@ const CORRECTIONS_BY_ID = {
   2711863: { municipalityCode: '1382' }, // Glommen, Falkenberg.
   2713875: { municipalityCode: '1407' }, // Fotö, Öckerö.
   3213759: { municipalityCode: '1292' }, // Skepparkroken, Ängelholm.
+  2599415: { municipalityCode: '0380' }, // Björklinge, Uppsala.
+  2726470: { municipalityCode: '0330' }, // Alsike, Knivsta.
+  2716202: { municipalityCode: '0162' }, // Enebyberg, Danderyd.
+  2687020: { municipalityCode: '1443' }, // Olsfors, Bollebygd.
+  2711820: { municipalityCode: '1282' }, // Glumslöv, Landskrona.
+  2694417: { municipalityCode: '1285' }, // Löberöd, Eslöv.
+  2720437: { aliases: ['Öland'] }, // Borgholm.
+  3041732: { aliases: ['Åland'] }, // Mariehamn.
+  2614553: { aliases: ['Bornholm'] }, // Rønne.
 };
 
-/** Removes the defective GeoNames rows and fills in missing municipality codes. */
+/** Removes the defective GeoNames rows, corrects municipality codes and adds island names. */
 export const correctPlaces = (places) =>
   places
     .filter(({ id }) => !DROPPED_IDS.has(id))

@@ -12,16 +12,30 @@ const listMunicipalityTitles = (name) => [
   `${name}s stad`,
 ];
 
+/** Returns the spellings of `name` on other keyboards: "Malmoe", "Nästved", "Ålborg". */
+const listAlternativeSpellings = (name) => [
+  name.replace(/å/gi, 'aa').replace(/ä/gi, 'ae').replace(/[öø]/gi, 'oe'),
+  name.replace(/æ/gi, 'ä'),
+  name.replace(/^Aa/, 'Å'),
+  name.replace(/^(Saint|Sankt)\b/, 'St'),
+];
+
 const listLaterWordKeys = (key) => [...key.matchAll(/ /g)].map(({ index }) => key.slice(index + 1));
 
 /** Returns `[key, matchKind, matchedName]` for each way to find a place, best first. */
 const listSearchTerms = (place, municipalityName) => {
   const aliases = municipalityName ? [municipalityName, ...place.aliases] : place.aliases;
   const titles = municipalityName ? listMunicipalityTitles(municipalityName) : [];
+  const titleKind = municipalityName === place.name ? MATCH_KIND.name : MATCH_KIND.alias;
   return [
     [normalizeSearchText(place.name), MATCH_KIND.name, place.name],
     ...aliases.map((alias) => [normalizeSearchText(alias), MATCH_KIND.alias, alias]),
-    ...titles.map((title) => [normalizeSearchText(title), MATCH_KIND.alias, municipalityName]),
+    ...listAlternativeSpellings(place.name).map((spelling) => [
+      normalizeSearchText(spelling),
+      MATCH_KIND.alias,
+      place.name,
+    ]),
+    ...titles.map((title) => [normalizeSearchText(title), titleKind, municipalityName]),
     ...[place.name, ...aliases].flatMap((name) =>
       listLaterWordKeys(normalizeSearchText(name)).map((key) => [key, MATCH_KIND.laterWord, name]),
     ),

@@ -1,21 +1,14 @@
 import { loadMunicipalities } from './gazetteerData';
 import { findNearestPlace, findPlacesWithin } from './nearbyPlaces';
 import { searchPlaces } from './searchPlaces';
-
-// Keeps diacritics, because Habo and Håbo are different municipalities.
-const toLookupKey = (name) =>
-  name
-    .normalize('NFC')
-    .toLowerCase()
-    .replace(/[\s-]+/g, ' ')
-    .trim();
+import { toNameKey } from './toNameKey';
 
 /** Returns a lookup by name, whose map is built from `listEntries` on the first call. */
 const createNameLookup = (listEntries) => {
   let valueByKey;
   return (name) => {
-    valueByKey ??= new Map(listEntries().map(([key, value]) => [toLookupKey(key), value]));
-    return valueByKey.get(toLookupKey(name)) ?? null;
+    valueByKey ??= new Map(listEntries().map(([key, value]) => [toNameKey(key), value]));
+    return valueByKey.get(toNameKey(name)) ?? null;
   };
 };
 

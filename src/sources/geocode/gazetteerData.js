@@ -1,4 +1,5 @@
-/* eslint-disable global-require -- An import would evaluate every file at launch. */
+/* global require */
+// Each file is required on first use, because an import would evaluate all of them at launch.
 
 /**
  * @typedef {[lat: number, lon: number, id: number | string, name: string, countryCode: string,
@@ -15,16 +16,21 @@ export const COLUMN = { lat: 0, lon: 1, name: 3, countryCode: 4, population: 5 }
 
 export const loadMunicipalities = () => require('../../assets/gazetteer.json').municipalities;
 
-// The resorts are a table of their own, because their licence (ODbL) differs from that of the rest.
+/** Returns GeoJSON polygons, territorial waters included, with `properties.countryCode`. */
+export const loadCountryBorders = () => require('../../assets/countryBorders.json').features;
+
+// Resorts and localities are tables of their own, because their licence (ODbL) differs.
 export const loadRowTables = () => [
   require('../../assets/gazetteer.json').rows,
   require('../../assets/resorts.json').rows,
+  require('../../assets/localities.json').rows,
 ];
 
 /** Returns one search index for each table of `loadRowTables`. */
 export const loadSearchIndexes = () => [
   require('../../assets/gazetteerSearchIndex.json'),
   require('../../assets/resorts.json').searchIndex,
+  require('../../assets/localities.json').searchIndex,
 ];
 
 /** @returns {GazetteerPlace} */
