@@ -1,11 +1,14 @@
-import { getDistanceM, interpolatePoint } from '../../../src/domain/distance.js';
-import { searchNetwork } from './searchNetwork.mjs';
+import {
+  getDistanceM,
+  getDistanceToLineM,
+  interpolatePoint,
+} from '../../../src/domain/distance.js';
+import { getMaxPathLengthM, searchNetwork } from './searchNetwork.mjs';
 
 const MAX_LENGTH_M = 50_000;
 // A straight line between Norwegian towns usually crosses a mountain.
 const MAX_NORWEGIAN_LENGTH_M = 20_000;
-const MAX_DETOUR_FACTOR = 1.6;
-const DETOUR_ALLOWANCE_M = 2000;
+const FERRY_CORRIDOR_M = 3000;
 
 const isShortEnough = ({ from, to, lengthM }) =>
   lengthM <= MAX_NORWEGIAN_LENGTH_M || ![from.countryCode, to.countryCode].includes('NO');
@@ -16,8 +19,15 @@ const areNeighbours = (towns, { from, to, lengthM }) =>
     .findWithin(interpolatePoint(from, to, 0.5), lengthM / 2)
     .every((town) => town === from || town === to);
 
+/** A strait can be narrow enough to pass the water test, and still have no bridge. */
+const bypassesFerry = (ferryEdges, line) =>
+  ferryEdges.some(({ from, to }) =>
+    [from, to].every((port) => getDistanceToLineM(port, line) <= FERRY_CORRIDOR_M),
+  );
+
 /** Adds a straight edge between neighbouring towns that the network joins only by a detour. */
 export const addLocalRoads = (network, { towns, crossesWater }) => {
+  const ferryEdges = [...network.edges].filter(({ attributes }) => attributes.ferry);
   const pairs = towns.all
     .flatMap((from) =>
       towns
@@ -29,9 +39,9 @@ export const addLocalRoads = (network, { towns, crossesWater }) => {
     .sort((first, second) => first.lengthM - second.lengthM);
 
   for (const { from, to, lengthM } of pairs) {
-    const maxPathLengthM = MAX_DETOUR_FACTOR * lengthM + DETOUR_ALLOWANCE_M;
-    const visits = searchNetwork(network.getNode(from), maxPathLengthM);
-    if (!visits.has(network.getNode(to)) && !crossesWater(from, to)) {
+    const visits = searchNetwork(network.getNode(from), getMaxPathLengthM(lengthM));
+    const isMissing = !visits.has(network.getNode(to));
+    if (isMissing && !crossesWater(from, to) && !bypassesFerry(ferryEdges, [from, to])) {
       const { countryCode } = from;
       network.addEdge(from, to, { kind: 'estimated', roadClass: 'local', countryCode });
     }

@@ -2,6 +2,8 @@ import { isInNordicRegion } from '../../../src/domain/countries.js';
 import { interpolatePoint } from '../../../src/domain/distance.js';
 
 const MAX_OFFSHORE_TOWN_DISTANCE_M = 40_000;
+// This part of the data set keeps a road's curves. The other parts are smoothed.
+const DETAILED_PART = 'europe_extra';
 
 const classifyRoad = ({ type, expressway, level }) => {
   if (type === 'Major Highway' || expressway === 1) {
@@ -24,8 +26,12 @@ export const addMappedRoads = (network, { roads, towns, findCountryCode }) => {
         findCountryCode(midpoint) ??
         towns.findWithin(midpoint, MAX_OFFSHORE_TOWN_DISTANCE_M)[0]?.countryCode;
       if (isInNordicRegion({ countryCode })) {
-        const roadClass = classifyRoad(properties);
-        network.addEdge(points[index], to, { kind: 'road', roadClass, countryCode });
+        network.addEdge(points[index], to, {
+          kind: 'road',
+          roadClass: classifyRoad(properties),
+          countryCode,
+          isDetailed: properties.ne_part === DETAILED_PART,
+        });
       }
     });
   }

@@ -9,6 +9,7 @@ import { addMissingRoads } from './addMissingRoads.mjs';
 import { closeGaps } from './closeGaps.mjs';
 import { connectRemoteTowns } from './connectRemoteTowns.mjs';
 import { encodeGraph } from './encodeGraph.mjs';
+import { markUrbanRoads } from './markUrbanRoads.mjs';
 import { createNetwork } from './network.mjs';
 import { readCountries, readRoads, readWater } from './readInputs.mjs';
 import { readTowns } from './readTowns.mjs';
@@ -25,9 +26,12 @@ const STEPS = [
   upgradeRoads,
   addMissingRoads,
   addFerries,
+  splitAtCrossings,
   addLocalRoads,
+  splitAtCrossings,
   connectRemoteTowns,
   removeDisconnectedEdges,
+  markUrbanRoads,
 ];
 
 const [inputDirectory] = process.argv.slice(2);
@@ -39,7 +43,7 @@ const inputs = {
   towns: readTowns(),
   roads: await readRoads(inputDirectory),
   findCountryCode: await readCountries(inputDirectory),
-  crossesWater: await readWater(inputDirectory),
+  ...(await readWater(inputDirectory)),
 };
 const network = createNetwork();
 for (const runStep of STEPS) {

@@ -1,5 +1,4 @@
-import { getDistanceM } from '../../../src/domain/distance.js';
-import { searchNetwork } from './searchNetwork.mjs';
+import { getNetworkDistanceM, searchNetwork } from './searchNetwork.mjs';
 
 // Short gaps are digitizing errors in a road. Long ones are roads without geometry.
 const PASSES = [
@@ -11,13 +10,6 @@ const MIN_DETOUR_FACTOR = 5;
 const MIN_DETOUR_M = 1000;
 
 const getMinDetourM = (gapM) => Math.max(MIN_DETOUR_FACTOR * gapM, MIN_DETOUR_M);
-
-const getNetworkDistanceM = (visits, { edge, point }) =>
-  Math.min(
-    ...[edge.from, edge.to].map(
-      (node) => (visits.get(node)?.lengthM ?? Infinity) + getDistanceM(node, point),
-    ),
-  );
 
 /** Joins each dead end to the nearest road that the network reaches only by a long detour. */
 export const closeGaps = (network, { crossesWater }) => {

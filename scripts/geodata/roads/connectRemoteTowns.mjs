@@ -1,3 +1,4 @@
+import { connectToRoad } from './addAccessRoads.mjs';
 import { searchNetwork } from './searchNetwork.mjs';
 
 // Ascending radii connect a valley town by town, instead of each town straight to the highway.
@@ -20,11 +21,7 @@ export const connectRemoteTowns = (network, inputs) => {
             ({ edge, point }) => connectedNodes.has(edge.from) && !inputs.crossesWater(town, point),
           );
       if (target) {
-        network.addEdge(town, network.splitEdge(target.edge, target.point), {
-          kind: 'estimated',
-          roadClass: 'access',
-          countryCode: town.countryCode,
-        });
+        connectToRoad(network, town, target);
         mainComponent = findMainComponent(network, inputs);
       }
     }

@@ -9,8 +9,8 @@ import {
 import { getEdgeCost } from './costs.mjs';
 import { getOppositeNode } from './network.mjs';
 
-const getCostKey = ({ attributes: { kind, roadClass, countryCode } }) =>
-  [kind, roadClass, countryCode].join();
+const getCostKey = ({ attributes: { kind, roadClass, countryCode, isDetailed, isUrban } }) =>
+  [kind, roadClass, countryCode, isDetailed, isUrban].join();
 
 /** Tests whether `node` only continues one road, and can become a shape point. */
 const isShapePoint = (node) => {

@@ -13,7 +13,8 @@ import { COORDINATE_SCALE } from '../../../src/sources/routing/graphFormat.js';
  * @property {Node} from
  * @property {Node} to
  * @property {number} lengthM
- * @property {object} attributes `{ kind, roadClass, countryCode }`, or `{ kind, ferry }`.
+ * @property {object} attributes `{ kind, roadClass, countryCode, isDetailed, isUrban }` for a road,
+ *   `{ kind, ferry }` for a ferry.
  */
 
 const CELLS_PER_DEGREE = 10;

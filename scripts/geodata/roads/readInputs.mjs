@@ -38,22 +38,26 @@ export const readCountries = async (inputDirectory) => {
   return (point) => countries.find(({ containsPoint }) => containsPoint(point))?.code;
 };
 
-/** Returns `crossesWater(from, to)`, which tests a straight line for too much sea or lake. */
+const createCrossingTest = (landFeatures) => {
+  const isOnLand = createContainmentTest(landFeatures);
+  return (from, to) => {
+    const lengthM = getDistanceM(from, to);
+    const sampleCount = Math.ceil(lengthM / WATER_SAMPLE_SPACING_M);
+    const waterSamples = Array.from({ length: sampleCount }, (_, index) =>
+      interpolatePoint(from, to, (index + 0.5) / sampleCount),
+    ).filter((sample) => !isOnLand(sample));
+    return waterSamples.length * WATER_SAMPLE_SPACING_M > MAX_WATER_M;
+  };
+};
+
+/** Returns two tests of a straight line `(from, to)`. Only `crossesWater` counts lakes. */
 export const readWater = async (inputDirectory) => {
   // GSHHS levels 1 to 3 are land, lakes and islands in lakes, so the even-odd rule selects land.
   const levels = await Promise.all(
     [1, 2, 3].map((level) => readFeatures(inputDirectory, `gshhs/h/GSHHS_h_L${level}.shp`)),
   );
-  const isOnLand = createContainmentTest(levels.flat());
-
-  return (from, to) => {
-    const lengthM = getDistanceM(from, to);
-    const sampleCount = Math.ceil(lengthM / WATER_SAMPLE_SPACING_M) || 1;
-    const samples = Array.from({ length: sampleCount }, (_, index) =>
-      interpolatePoint(from, to, (index + 0.5) / sampleCount),
-    );
-    return (
-      (lengthM * samples.filter((sample) => !isOnLand(sample)).length) / sampleCount > MAX_WATER_M
-    );
+  return {
+    crossesSea: createCrossingTest(levels[0]),
+    crossesWater: createCrossingTest(levels.flat()),
   };
 };

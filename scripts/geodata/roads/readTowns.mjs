@@ -10,7 +10,14 @@ const readRows = (fileName) =>
 export const readTowns = () => {
   const all = ['gazetteer.json', 'resorts.json']
     .flatMap(readRows)
-    .map(([lat, lon, id, name, countryCode]) => ({ lat, lon, id: String(id), name, countryCode }))
+    .map(([lat, lon, id, name, countryCode, population]) => ({
+      lat,
+      lon,
+      id: String(id),
+      name,
+      countryCode,
+      population,
+    }))
     .filter(isInNordicRegion);
 
   /** Returns the towns within `radiusM` of `point`, nearest first. */

@@ -1,6 +1,13 @@
 import TinyQueue from 'tinyqueue';
 
+import { getDistanceM } from '../../../src/domain/distance.js';
 import { getOppositeNode } from './network.mjs';
+
+const MAX_DETOUR_FACTOR = 1.6;
+const DETOUR_ALLOWANCE_M = 2000;
+
+/** Returns the length above which a path between points `distanceM` apart counts as a detour. */
+export const getMaxPathLengthM = (distanceM) => MAX_DETOUR_FACTOR * distanceM + DETOUR_ALLOWANCE_M;
 
 /**
  * Runs Dijkstra's algorithm by length from `start`, up to `maxLengthM`.
@@ -24,6 +31,14 @@ export const searchNetwork = (start, maxLengthM = Infinity) => {
   }
   return visits;
 };
+
+/** Returns the path length from the start of a search to `point` on `edge`, or Infinity. */
+export const getNetworkDistanceM = (visits, { edge, point }) =>
+  Math.min(
+    ...[edge.from, edge.to].map(
+      (node) => (visits.get(node)?.lengthM ?? Infinity) + getDistanceM(node, point),
+    ),
+  );
 
 /** Returns the edges of the shortest path, or null when none is within `maxLengthM`. */
 export const findShortestPath = (start, end, maxLengthM) => {

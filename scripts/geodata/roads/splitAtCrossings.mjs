@@ -24,14 +24,14 @@ const findCrossing = (edge, otherEdge) => {
     : null;
 };
 
-/** Creates a junction wherever two edges cross. */
+/** Creates a junction wherever two roads cross. */
 export const splitAtCrossings = (network) => {
   // A Set's iterator also visits the halves that splitEdge adds, which may cross further edges.
   for (const edge of network.edges) {
     const otherEdge = network
       .findEdgesInBox(edge.from, edge.to)
       .find((candidate) => findCrossing(edge, candidate));
-    if (otherEdge) {
+    if (otherEdge && !edge.attributes.ferry) {
       const crossing = findCrossing(edge, otherEdge);
       network.splitEdge(edge, crossing);
       network.splitEdge(otherEdge, crossing);

@@ -1,8 +1,7 @@
 import TinyQueue from 'tinyqueue';
 
 import { getDistanceM } from '../../domain/distance';
-import { MAX_SPEED_KMH } from './graphFormat';
-import { getDrivingTimeS } from './legs';
+import { getDrivingTimeS, MAX_SPEED_KMH } from './graphFormat';
 import { getArcEdge, getArcEndNode, getNodePoint, NO_ARC } from './roadGraph';
 
 /** @typedef {{ node: number, durationS: number }} Terminal A node, and the cost of using it. */

@@ -18,3 +18,5 @@ export const EDGE_KINDS = ['road', 'estimated', 'ferry'];
 
 /** The speed of the fastest road class. The search's heuristic relies on it as an upper bound. */
 export const MAX_SPEED_KMH = 105;
+
+export const getDrivingTimeS = (lengthM, speedKmh) => (lengthM * 3.6) / speedKmh;

@@ -1,9 +1,10 @@
+/* global require */
 import { isInNordicRegion } from '../../domain/countries';
 import { createRoute } from './createRoute';
 import { findLegs } from './findLegs';
 import { createRoadGraph } from './roadGraph';
 
-// eslint-disable-next-line global-require -- An import would evaluate the file at launch.
+// An import would evaluate the file at launch.
 const loadGraphData = () => require('../../assets/roadGraph.json');
 
 /** Returns the source that finds routes on the bundled road graph. See docs/road-graph.md. */

@@ -1,10 +1,9 @@
 import { getDistanceM, getLineLengthM, interpolatePoint } from '../../domain/distance';
+import { getDrivingTimeS } from './graphFormat';
 
 // Streets and minor roads, which the graph lacks.
 const OFF_GRAPH_LENGTH_FACTOR = 1.25;
 const OFF_GRAPH_SPEED_KMH = 45;
-
-export const getDrivingTimeS = (lengthM, speedKmh) => (lengthM * 3.6) / speedKmh;
 
 export const sumDurationsS = (legs) => legs.reduce((sumS, { durationS }) => sumS + durationS, 0);
 
