@@ -15,3 +15,6 @@ export const normalizeSearchText = (text) =>
 export const readText = (value) => (typeof value === 'string' && value.trim()) || null;
 
 export const isWebUrl = (value) => typeof value === 'string' && /^https?:\/\/[^\s/]/i.test(value);
+
+/** Returns the host name of an http(s) URL without `www.`. */
+export const getDomain = (url) => url.match(/\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]*)/)[1];

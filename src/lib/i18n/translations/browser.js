@@ -1,0 +1,14 @@
+export default {
+  en: {
+    openExternally: 'Open in browser',
+    failedTitle: "Couldn't open the page",
+    failedDescription: 'The site is not answering, or the page has been removed.',
+    offlineDescription: 'Connect to the internet to read it.',
+  },
+  sv: {
+    openExternally: 'Öppna i webbläsaren',
+    failedTitle: 'Sidan kunde inte öppnas',
+    failedDescription: 'Webbplatsen svarar inte, eller så har sidan tagits bort.',
+    offlineDescription: 'Anslut till internet för att läsa den.',
+  },
+};

@@ -1,0 +1,26 @@
+export default {
+  en: {
+    useMyPosition: 'Use my position',
+    myPosition: 'My position',
+    choosePlace: 'Choose a place',
+    noPlace: 'Where are you?',
+    choosePlaceDescription: 'Utkik needs a place to show what is happening nearby.',
+    locating: 'Locating…',
+    changePlace: '%{place}, change place',
+    denied: 'Utkik is not allowed to use your location',
+    unavailable: "Couldn't find your position. Check that location services are on.",
+    openSettings: 'Open Settings',
+  },
+  sv: {
+    useMyPosition: 'Använd min position',
+    myPosition: 'Min position',
+    choosePlace: 'Välj en plats',
+    noPlace: 'Var är du?',
+    choosePlaceDescription: 'Utkik behöver en plats för att visa vad som händer i närheten.',
+    locating: 'Söker position…',
+    changePlace: '%{place}, byt plats',
+    denied: 'Utkik får inte använda din plats',
+    unavailable: 'Din position hittades inte. Kontrollera att platstjänster är på.',
+    openSettings: 'Öppna Inställningar',
+  },
+};
