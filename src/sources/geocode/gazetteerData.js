@@ -1,4 +1,3 @@
-/* global require */
 // Each file is required on first use, because an import would evaluate all of them at launch.
 
 /**
