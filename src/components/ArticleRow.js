@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useClockValue, useFormatters, useTranslation } from '../hooks';
+import { joinDetails, joinLabels } from '../lib/formatters';
+import { getLanguageCode, translateLanguageName } from '../lib/i18n/regionNames';
+import { articlePropType } from './propTypes';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** Opens the article's detail, or with `opensBrowser` the article itself. */
+const ArticleRow = ({ article, opensBrowser = false, showsPlace = false }) => {
+  const navigation = useNavigation();
+  const { language } = useTranslation();
+  const { formatRelativeTime } = useFormatters();
+  const time = useClockValue((nowMs) => formatRelativeTime(article.seenAt, nowMs));
+  const { url, title, domain } = article;
+
+  const openArticle = () =>
+    opensBrowser
+      ? navigation.navigate('Browser', { url, title })
+      : navigation.navigate('ArticleDetail', { article });
+
+  return (
+    <Touchable
+      label={joinLabels(title, domain, time, translateLanguageName(article.language, language))}
+      onPress={openArticle}
+      style={styles.row}
+    >
+      <Text weight="medium" numberOfLines={4}>
+        {title}
+      </Text>
+      <View style={styles.details}>
+        <Text variant="caption" color="textSecondary" style={styles.source}>
+          {joinDetails(showsPlace && article.placeName, domain, time)}
+        </Text>
+        <Text variant="label" color="textSecondary">
+          {getLanguageCode(article.language)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+};
+
+ArticleRow.propTypes = {
+  article: articlePropType.isRequired,
+  opensBrowser: PropTypes.bool,
+  showsPlace: PropTypes.bool,
+};
+
+const styles = StyleSheet.create({
+  row: { gap: 3, paddingVertical: 11 },
+  details: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
+  source: { flex: 1 },
+});
+
+export default memo(ArticleRow);
