@@ -1,0 +1,9 @@
+import { PageLayout, TabHeader } from '../../components';
+
+const MapPage = () => (
+  <PageLayout>
+    <TabHeader title="Map" />
+  </PageLayout>
+);
+
+export default MapPage;

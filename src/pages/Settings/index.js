@@ -1,0 +1,9 @@
+import { PageLayout, TabHeader } from '../../components';
+
+const SettingsPage = () => (
+  <PageLayout>
+    <TabHeader title="Settings" />
+  </PageLayout>
+);
+
+export default SettingsPage;

@@ -1,0 +1,9 @@
+import { PageLayout, TabHeader } from '../../components';
+
+const TrafficIncidentListPage = () => (
+  <PageLayout>
+    <TabHeader title="TrafficIncidentList" />
+  </PageLayout>
+);
+
+export default TrafficIncidentListPage;

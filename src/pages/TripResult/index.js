@@ -1,0 +1,9 @@
+import { PageLayout, TabHeader } from '../../components';
+
+const TripResultPage = () => (
+  <PageLayout>
+    <TabHeader title="TripResult" />
+  </PageLayout>
+);
+
+export default TripResultPage;

@@ -1,0 +1,9 @@
+import { PageLayout, TabHeader } from '../../components';
+
+const WeatherPlaceSearchPage = () => (
+  <PageLayout>
+    <TabHeader title="WeatherPlaceSearch" />
+  </PageLayout>
+);
+
+export default WeatherPlaceSearchPage;

@@ -1,0 +1,15 @@
+import { AppState } from 'react-native';
+
+// iOS reports `inactive` while a system prompt covers the app, which is still visible then.
+const isForeground = (state) => state !== 'background';
+
+export const appState = {
+  /** Calls `listener` with whether the app is in the foreground, at first and on each change. */
+  subscribe: (listener) => {
+    listener(isForeground(AppState.currentState));
+    const subscription = AppState.addEventListener('change', (state) =>
+      listener(isForeground(state)),
+    );
+    return () => subscription.remove();
+  },
+};
