@@ -9,3 +9,19 @@ jest.mock(
   // eslint-disable-next-line import-x/no-unresolved -- The resolver does not read .tsx files.
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = require('node:crypto');
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
+  };
+});
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  useFonts: () => [true, null],
+}));
+jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({
+  __esModule: true,
+  default: {},
+}));

@@ -1,0 +1,3 @@
+const FakePagerView = () => null;
+
+export default FakePagerView;
