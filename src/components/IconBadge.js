@@ -5,12 +5,13 @@ import { useAppTheme } from '../hooks';
 import { getFillColor, RADIUS } from '../theme';
 import Icon from './Icon';
 
-const IconBadge = ({ icon, color = 'textSecondary', size = 38 }) => {
+/** An icon in `color` on a light fill, or in `iconColor` on a solid fill of `color`. */
+const IconBadge = ({ icon, color = 'textSecondary', iconColor = undefined, size = 38 }) => {
   const { colors } = useAppTheme();
-  const backgroundColor = getFillColor(colors[color]);
+  const backgroundColor = iconColor ? colors[color] : getFillColor(colors[color]);
   return (
     <View style={[styles.badge, { width: size, height: size, backgroundColor }]}>
-      <Icon name={icon} size={size * 0.55} color={color} />
+      <Icon name={icon} size={size * 0.55} color={iconColor ?? color} />
     </View>
   );
 };
@@ -18,6 +19,7 @@ const IconBadge = ({ icon, color = 'textSecondary', size = 38 }) => {
 IconBadge.propTypes = {
   icon: PropTypes.string.isRequired,
   color: PropTypes.string,
+  iconColor: PropTypes.string,
   size: PropTypes.number,
 };
 

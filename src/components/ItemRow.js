@@ -13,6 +13,7 @@ const ItemRow = ({
   icon,
   title,
   color = undefined,
+  iconColor = undefined,
   description = undefined,
   trailingText = undefined,
   trailingIcon = undefined,
@@ -22,7 +23,7 @@ const ItemRow = ({
   const isStacked = useIsStackedLayout();
   const content = (
     <>
-      <IconBadge icon={icon} color={color} />
+      <IconBadge icon={icon} color={color} iconColor={iconColor} />
       <View style={styles.texts}>
         <View style={!isStacked && styles.titleLine}>
           <Text weight="semibold" style={styles.title}>
@@ -69,6 +70,7 @@ ItemRow.propTypes = {
   icon: PropTypes.string.isRequired,
   title: PropTypes.string.isRequired,
   color: PropTypes.string,
+  iconColor: PropTypes.string,
   description: PropTypes.string,
   trailingText: PropTypes.string,
   trailingIcon: PropTypes.string,

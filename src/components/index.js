@@ -42,6 +42,8 @@ export { default as ToastHost } from './ToastHost';
 export { default as Touchable } from './Touchable';
 export { default as TrafficIncidentRow } from './TrafficIncidentRow';
 export { default as UpdatedAtLabel } from './UpdatedAtLabel';
+export { default as WarningCard } from './WarningCard';
+export { default as WarningRow } from './WarningRow';
 export { default as WeatherMetrics } from './WeatherMetrics';
 export * from './itemAppearance';
 export * from './propTypes';

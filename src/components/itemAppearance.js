@@ -19,6 +19,23 @@ const ICON_BY_TRAFFIC_CATEGORY = {
   other: 'road-variant',
 };
 
+/** Each level has its own shape, so that colour is not the only signal. */
+export const WARNING_APPEARANCE = {
+  yellow: {
+    icon: 'alert-circle',
+    color: 'yellowWarning',
+    iconColor: 'brandNavy',
+    textColor: 'warning',
+  },
+  orange: {
+    icon: 'alert-rhombus',
+    color: 'orangeWarning',
+    iconColor: 'brandNavy',
+    textColor: 'traffic',
+  },
+  red: { icon: 'alert', color: 'redWarning', iconColor: 'onGradient', textColor: 'danger' },
+};
+
 export const ARTICLE_ICON = 'newspaper-variant-outline';
 
 /** The radius of the circle that stands for a position known only to that precision. */

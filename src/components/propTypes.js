@@ -96,6 +96,25 @@ export const hourPointPropType = PropTypes.shape({
   symbol: PropTypes.number,
 });
 
+const localizedTextPropType = PropTypes.shape({
+  sv: PropTypes.string.isRequired,
+  en: PropTypes.string.isRequired,
+});
+
+export const weatherWarningPropType = PropTypes.shape({
+  id: PropTypes.string.isRequired,
+  level: PropTypes.oneOf(['yellow', 'orange', 'red']).isRequired,
+  title: localizedTextPropType.isRequired,
+  areaName: localizedTextPropType.isRequired,
+  descriptions: PropTypes.arrayOf(
+    PropTypes.shape({ title: localizedTextPropType, text: localizedTextPropType }),
+  ).isRequired,
+  startTime: PropTypes.string.isRequired,
+  endTime: PropTypes.string,
+  publishedAt: PropTypes.string.isRequired,
+  geometries: PropTypes.arrayOf(PropTypes.shape({ type: PropTypes.string })).isRequired,
+});
+
 /** Returns the type of a screen's `route` prop, given the types of its params. */
 export const createRoutePropType = (paramTypes) =>
   PropTypes.shape({ params: PropTypes.shape(paramTypes) });

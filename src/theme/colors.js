@@ -40,6 +40,9 @@ export const DARK_COLORS = {
 export const FIXED_COLORS = {
   brandNavy: '#0B2A63',
   brandSun: '#FFCB45',
+  yellowWarning: '#FFD43B',
+  orangeWarning: '#FF9433',
+  redWarning: '#D92D20',
   onGradient: '#FFFFFF',
   onGradientSecondary: '#F0F4FB',
   gradientPanel: '#06142B2E',
