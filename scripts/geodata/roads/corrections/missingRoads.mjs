@@ -39,7 +39,7 @@ export const MISSING_ROADS = [
   ['127', 'primary', 'Värnamo, Vrigstad, Sävsjö, Vetlanda'],
   ['153', 'secondary', 'Varberg, Ullared, Smålandsstenar, Bredaryd'],
   ['154', 'secondary', 'Falkenberg, Ullared, Överlida, Svenljunga'],
-  ['160', 'secondary', 'Stenungsund, Myggenäs, Varekil, Henån, Herrestad'],
+  ['160', 'secondary', 'Stenungsund, Myggenäs, Varekil, Henån, Uddevalla'],
   ['162', 'secondary', 'Lysekil, Brastad, Munkedal'],
   ['168', 'local', 'Kungälv, Tjuvkil, Marstrand'],
   ['172', 'secondary', 'Bengtsfors, Årjäng, Arvika'],
@@ -70,7 +70,9 @@ export const MISSING_ROADS = [
   // Norway
   ['E6', 'trunk', 'Narvik, Bjerkvik'],
   ['E134', 'secondary', 'Aksdal, Haugesund'],
+  ['7', 'trunk', 'Sokna, Flå'],
   ['17', 'local', 'Vik, Brønnøysund'],
+  ['51', 'local', 'Gol, Leira'],
   ['61', 'local', 'Hareid, Ulsteinvik, Fosnavåg'],
   ['70', 'primary', 'Batnfjordsøra, Rensvik, Kristiansund'],
   ['555', 'primary', 'Bergen, Straume, Knappskog, Ågotnes'],

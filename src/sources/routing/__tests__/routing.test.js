@@ -27,6 +27,7 @@ describe('geometry', () => {
     ['Stockholm', 'Åre', ['Gävle', 'Östersund']],
     ['Varberg', 'Borås', ['Kinna']],
     ['Mjölby', 'Vetlanda', ['Tranås', 'Eksjö']],
+    ['Oslo', 'Bergen', ['Hønefoss', 'Gol', 'Voss']],
   ])('%s–%s passes %j', async (fromName, toName, townNames) => {
     const line = decodePolyline((await findTownRoute(fromName, toName)).polyline);
 
