@@ -10,13 +10,17 @@ import { articlePropType } from './propTypes';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** Opens the article's detail, or with `opensBrowser` the article itself. */
-const ArticleRow = ({ article, opensBrowser = false, showsPlace = false }) => {
+/**
+ * Opens the article's detail, or with `opensBrowser` the article itself. A featured row has a large
+ * title and the colours for a GradientCard.
+ */
+const ArticleRow = ({ article, opensBrowser = false, showsPlace = false, isFeatured = false }) => {
   const navigation = useNavigation();
   const { language } = useTranslation();
   const { formatRelativeTime } = useFormatters();
   const time = useClockValue((nowMs) => formatRelativeTime(article.seenAt, nowMs));
   const { url, title, domain } = article;
+  const detailColor = isFeatured ? 'onGradientSecondary' : 'textSecondary';
 
   const openArticle = () =>
     opensBrowser
@@ -27,16 +31,21 @@ const ArticleRow = ({ article, opensBrowser = false, showsPlace = false }) => {
     <Touchable
       label={joinLabels(title, domain, time, translateLanguageName(article.language, language))}
       onPress={openArticle}
-      style={styles.row}
+      style={[styles.row, isFeatured && styles.featuredRow]}
     >
-      <Text weight="medium" numberOfLines={4}>
+      <Text
+        variant={isFeatured ? 'heading' : 'body'}
+        weight={isFeatured ? 'bold' : 'medium'}
+        color={isFeatured ? 'onGradient' : 'text'}
+        numberOfLines={4}
+      >
         {title}
       </Text>
       <View style={styles.details}>
-        <Text variant="caption" color="textSecondary" style={styles.source}>
+        <Text variant="caption" color={detailColor} style={styles.source}>
           {joinDetails(showsPlace && article.placeName, domain, time)}
         </Text>
-        <Text variant="label" color="textSecondary">
+        <Text variant="label" color={detailColor}>
           {getLanguageCode(article.language)}
         </Text>
       </View>
@@ -48,10 +57,12 @@ ArticleRow.propTypes = {
   article: articlePropType.isRequired,
   opensBrowser: PropTypes.bool,
   showsPlace: PropTypes.bool,
+  isFeatured: PropTypes.bool,
 };
 
 const styles = StyleSheet.create({
   row: { gap: 3, paddingVertical: 11 },
+  featuredRow: { gap: 10, paddingTop: 6, paddingBottom: 18 },
   details: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
   source: { flex: 1 },
 });

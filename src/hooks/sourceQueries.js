@@ -51,7 +51,7 @@ export const useArticles = (scope, places, options) => {
     return articles;
   };
   const placeKeys = (places ?? []).map(
-    (place) => place.municipality ?? `${place.name}, ${place.countryCode}`,
+    (place) => `${place.name}, ${place.municipality ?? place.countryCode}`,
   );
   return useSourceQuery({
     queryKey: ['news', scope, placeKeys],

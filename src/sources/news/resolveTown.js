@@ -1,5 +1,5 @@
-import countryNames from '../../assets/countryNames.json';
 import { isInSweden } from '../../domain/countries';
+import { getCountryName, shortenCountyName } from '../../lib/i18n/regionNames';
 
 /**
  * @typedef {object} Town A place with the names under which the news can mention it.
@@ -32,7 +32,7 @@ export const resolveTown = (place, gazetteer) => {
       ...town,
       ownNames: [nearestPlace.englishName ?? nearestPlace.name],
       municipalityNames: [],
-      regionName: countryNames[area.countryCode].en,
+      regionName: getCountryName(area.countryCode, 'en'),
     };
   }
   const municipality = gazetteer.findMunicipality(
@@ -44,6 +44,6 @@ export const resolveTown = (place, gazetteer) => {
     municipalityNames: municipality
       ? listMunicipalityNames(municipality, gazetteer).filter(Boolean)
       : [],
-    regionName: municipality?.county.replace(/s? län$/, '') ?? countryNames.SE.en,
+    regionName: municipality ? shortenCountyName(municipality.county) : getCountryName('SE', 'en'),
   };
 };
