@@ -21,6 +21,7 @@ const savedTripSchema = object({
   risk: string().oneOf(['low', 'medium', 'high']).required(),
   riskReasons: array(string().required()).required(),
   isRiskIncomplete: boolean().required(),
+  hasAdvisories: boolean(),
   assessedAt: string().datetime().required(),
   createdAt: string().datetime().required(),
 });

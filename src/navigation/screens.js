@@ -25,6 +25,7 @@ export const STACK_SCREENS = [
   { name: 'SourcesAndPrivacy', load: () => require('../pages/SourcesAndPrivacy') },
   { name: 'TrafficIncidentDetail', load: () => require('../pages/TrafficIncidentDetail') },
   { name: 'TrafficIncidentList', load: () => require('../pages/TrafficIncidentList') },
+  { name: 'TripMap', load: () => require('../pages/TripMap') },
   { name: 'TripPlaceSearch', load: () => require('../pages/TripPlaceSearch') },
   { name: 'TripResult', load: () => require('../pages/TripResult') },
   { name: 'WarningDetail', load: () => require('../pages/WarningDetail') },

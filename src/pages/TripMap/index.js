@@ -1,0 +1,9 @@
+import { PageLayout, TabHeader } from '../../components';
+
+const TripMapPage = () => (
+  <PageLayout>
+    <TabHeader title="TripMap" />
+  </PageLayout>
+);
+
+export default TripMapPage;
