@@ -18,6 +18,7 @@ export { default as Icon } from './Icon';
 export { default as IconBadge } from './IconBadge';
 export { default as IconButton } from './IconButton';
 export { default as ItemRow } from './ItemRow';
+export { default as ListSection } from './ListSection';
 export { default as LocationChip } from './LocationChip';
 export { default as LongTermIncidents } from './LongTermIncidents';
 export { default as MiniMap } from './MiniMap';

@@ -11,6 +11,7 @@ export { default as news } from './news';
 export { default as now } from './now';
 export { default as onboarding } from './onboarding';
 export { default as placeSearch } from './placeSearch';
+export { default as privacy } from './privacy';
 export { default as settings } from './settings';
 export { default as source } from './source';
 export { default as storage } from './storage';
