@@ -29,6 +29,7 @@ export { default as PlaceSearch } from './PlaceSearch';
 export { default as PoliceEventRow } from './PoliceEventRow';
 export { default as PositionMap } from './PositionMap';
 export { default as RowList } from './RowList';
+export { default as SearchableList } from './SearchableList';
 export { default as SegmentedControl } from './SegmentedControl';
 export { default as SkeletonRows } from './SkeletonRows';
 export { default as SourceCard } from './SourceCard';

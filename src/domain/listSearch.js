@@ -32,13 +32,8 @@ const parseTerms = (query) =>
     .filter(Boolean)
     .map((word) => (/^e?\d+$/.test(word) ? toExactTerm(word) : word));
 
-/**
- * Returns a predicate for `{ searchText, category }` entries. Every word of `query` must occur,
- * also inside a Swedish compound. A `category` of null matches all.
- */
-export const createSearchFilter = (query, category) => {
+/** Returns a predicate: every word of `query` is in the search text, also inside a compound. */
+export const createSearchFilter = (query) => {
   const terms = parseTerms(query);
-  return (entry) =>
-    (category === null || entry.category === category) &&
-    terms.every((term) => entry.searchText.includes(term));
+  return (searchText) => terms.every((term) => searchText.includes(term));
 };

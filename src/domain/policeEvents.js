@@ -40,6 +40,10 @@ const isSummaryPost = ({ type }) => type.startsWith('Sammanfattning');
 /** Returns `events` without the summary posts, which describe no single incident. */
 export const selectLatestEvents = (events) => events.filter((event) => !isSummaryPost(event));
 
+/** Returns null for a county-level event, whose position says nothing about its distance. */
+export const getEventDistanceM = (event, point) =>
+  event.locationPrecision === 'municipality' ? getDistanceM(point, event) : null;
+
 /**
  * Splits out the events that concern `place`, in their given order.
  *
@@ -50,8 +54,8 @@ export const selectLocalEvents = (events, place) => {
   const nearbyEvents = [];
   const countyEvents = [];
   events.forEach((event) => {
-    const hasMunicipality = event.locationPrecision === 'municipality';
-    const distanceM = hasMunicipality ? getDistanceM(place, event) : null;
+    const distanceM = getEventDistanceM(event, place);
+    const hasMunicipality = distanceM !== null;
     if (hasMunicipality && distanceM <= LOCAL_RADIUS_M) {
       nearbyEvents.push({ ...event, distanceM });
     } else if (hasMunicipality && event.locationName === place.municipality) {

@@ -28,9 +28,13 @@ export const TRAFFIC_CATEGORIES = [
   'other',
 ];
 
+export const ROAD_CLOSED_TYPE = 'Vägen avstängd';
+
 const PRIORITY_BY_CATEGORY = { accident: 2, closure: 1 };
 
 const getPriority = (incident) => PRIORITY_BY_CATEGORY[incident.category] ?? 0;
+
+export const isPriorityIncident = (incident) => getPriority(incident) > 0;
 
 export const isIncidentActive = ({ startTime, endTime }, timeMs) =>
   Date.parse(startTime) <= timeMs && (endTime === null || timeMs <= Date.parse(endTime));

@@ -4,6 +4,7 @@ import { useActivePlace } from '../../hooks';
 import CurrentWeatherCard from './CurrentWeatherCard';
 import LocalPoliceCard from './LocalPoliceCard';
 import LocalTrafficCard from './LocalTrafficCard';
+import LocalWarningCard from './LocalWarningCard';
 import NewsCard from './NewsCard';
 import SwedenOnlyCard from './SwedenOnlyCard';
 
@@ -15,6 +16,7 @@ const LocalCards = () => {
 
   return (
     <>
+      {isInSweden(place) && <LocalWarningCard place={place} />}
       <CurrentWeatherCard place={place} />
       {isInSweden(place) ? (
         <LocalPoliceCard place={place} />

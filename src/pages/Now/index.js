@@ -15,6 +15,7 @@ import { SPACING } from '../../theme';
 import LocalCards from './LocalCards';
 import MarketsCard from './MarketsCard';
 import NationalPoliceCard from './NationalPoliceCard';
+import NationalWarningCard from './NationalWarningCard';
 import NewsCard from './NewsCard';
 
 const LEVELS = ['local', 'national', 'world'];
@@ -45,6 +46,7 @@ const NowPage = () => {
         {level === 'local' && <LocalCards />}
         {level === 'national' && (
           <>
+            <NationalWarningCard />
             <NationalPoliceCard />
             <NewsCard scope="national" />
             <MarketsCard isIndicesOnly />

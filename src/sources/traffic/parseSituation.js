@@ -1,3 +1,4 @@
+import { ROAD_CLOSED_TYPE } from '../../domain/trafficIncidents';
 import { DAY_MS } from '../../lib/durations';
 import { isWebUrl, readText } from '../../lib/text';
 import { parseFirstPoint, parseLines } from './parseGeometry';
@@ -21,7 +22,7 @@ const parseTimeMs = (value) => (typeof value === 'string' && Date.parse(value)) 
 const isAccident = (deviation) => deviation.MessageType === 'Olycka';
 
 const isClosure = (deviation) =>
-  deviation.MessageCodeValue === 'roadClosed' || deviation.MessageCode === 'Vägen avstängd';
+  deviation.MessageCodeValue === 'roadClosed' || deviation.MessageCode === ROAD_CLOSED_TYPE;
 
 const getPointWkt = (deviation) => deviation.Geometry?.Point?.WGS84;
 const getLineWkt = (deviation) => deviation.Geometry?.Line?.WGS84;

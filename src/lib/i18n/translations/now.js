@@ -1,6 +1,7 @@
 export default {
   en: {
     levels: { local: 'Local', national: 'National', world: 'World' },
+    showAll: 'Show all',
     weather: 'Weather',
     noCurrentWeather: 'No current forecast',
     noCurrentWeatherDescription: 'The saved forecast is too old to show.',
@@ -21,6 +22,7 @@ export default {
   },
   sv: {
     levels: { local: 'Lokalt', national: 'Sverige', world: 'Världen' },
+    showAll: 'Visa alla',
     weather: 'Väder',
     noCurrentWeather: 'Ingen aktuell prognos',
     noCurrentWeatherDescription: 'Den sparade prognosen är för gammal för att visas.',

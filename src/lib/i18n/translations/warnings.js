@@ -13,8 +13,7 @@ export default {
     retry: 'Tap to retry',
     detailTitle: 'Weather warning',
     statuses: { upcoming: 'Upcoming', active: 'In effect', ended: 'Ended' },
-    issued: 'Issued',
-    source: 'Source',
+    issued: 'Issued by %{provider}',
   },
   sv: {
     levels: { yellow: 'Gul varning', orange: 'Orange varning', red: 'Röd varning' },
@@ -30,7 +29,6 @@ export default {
     retry: 'Tryck för att försöka igen',
     detailTitle: 'Vädervarning',
     statuses: { upcoming: 'Kommande', active: 'Gäller nu', ended: 'Har upphört' },
-    issued: 'Utfärdad',
-    source: 'Källa',
+    issued: 'Utfärdad av %{provider}',
   },
 };
