@@ -13,8 +13,8 @@ import Touchable from './Touchable';
  * used: for the icon only (`surface`), as a light fill (`tinted`) or as the background (`solid`).
  */
 const Chip = ({
-  text,
   onPress,
+  text = undefined,
   label = text,
   icon = undefined,
   trailingIcon = undefined,
@@ -40,9 +40,11 @@ const Chip = ({
     >
       <View style={[styles.pill, { backgroundColor }, pillStyle]}>
         {icon && <Icon name={icon} size={17} color={iconColor} />}
-        <Text variant="control" color={textColor} numberOfLines={1} style={styles.text}>
-          {text}
-        </Text>
+        {text && (
+          <Text variant="control" color={textColor} numberOfLines={1} style={styles.text}>
+            {text}
+          </Text>
+        )}
         {trailingIcon && <Icon name={trailingIcon} size={18} color={textColor} />}
       </View>
     </Touchable>
@@ -50,7 +52,7 @@ const Chip = ({
 };
 
 Chip.propTypes = {
-  text: PropTypes.string.isRequired,
+  text: PropTypes.string,
   onPress: PropTypes.func.isRequired,
   label: PropTypes.string,
   icon: PropTypes.string,

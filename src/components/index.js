@@ -21,6 +21,7 @@ export { default as ItemRow } from './ItemRow';
 export { default as ListSection } from './ListSection';
 export { default as LocationChip } from './LocationChip';
 export { default as LongTermIncidents } from './LongTermIncidents';
+export { default as MetricPanel } from './MetricPanel';
 export { default as MiniMap } from './MiniMap';
 export { default as MissingPlaceCard } from './MissingPlaceCard';
 export { default as OfflineBanner } from './OfflineBanner';

@@ -45,6 +45,7 @@ export const FIXED_COLORS = {
   redWarning: '#D92D20',
   onGradient: '#FFFFFF',
   onGradientSecondary: '#F0F4FB',
+  onGradientAccent: '#BFE3FF',
   gradientPanel: '#06142B2E',
   gradientTrack: '#FFFFFF2E',
   backdrop: '#03081299',
