@@ -17,6 +17,8 @@ export const MAX_MARKER_COUNT = 150;
 
 const TILE_SIZE = 256;
 const CLUSTER_RADIUS = 52;
+// Just below a whole zoom level, the markers of that level already fit side by side.
+const ZOOM_TOLERANCE = 0.2;
 const MIN_ZOOM = 1;
 const MAX_ZOOM = 14;
 // A region of this radius is at MAX_ZOOM or closer on every phone and at every latitude of Sweden.
@@ -27,6 +29,8 @@ const VIEWPORT_MARGIN_FACTOR = 1.2;
 const mergeSummary = (summary, other) => {
   summary.id = other.id < summary.id ? other.id : summary.id;
   summary.count += other.count;
+  summary.latSum += other.latSum;
+  summary.lonSum += other.lonSum;
   summary.layer = other.layer === summary.layer ? summary.layer : null;
 };
 
@@ -36,25 +40,27 @@ const createFeatures = (items) => {
   items.forEach((item) => {
     const { id, layer, lat, lon } = item;
     const position = `${lat},${lon}`;
+    const summary = { id, layer, count: 1, latSum: lat, lonSum: lon };
     const properties = featureByPosition.get(position)?.properties;
     if (properties) {
-      mergeSummary(properties, { id, layer, count: 1 });
+      mergeSummary(properties, summary);
       properties.items.push(item);
     } else {
       featureByPosition.set(position, {
         type: 'Feature',
         geometry: { type: 'Point', coordinates: [lon, lat] },
-        properties: { id, layer, count: 1, items: [item] },
+        properties: { ...summary, items: [item] },
       });
     }
   });
   return [...featureByPosition.values()];
 };
 
-const toCluster = ({ geometry, properties }) => ({
+// The position is the mean of the items, whereas Supercluster's is the mean of the indexed points.
+const toCluster = ({ properties }) => ({
   id: properties.id,
-  lat: geometry.coordinates[1],
-  lon: geometry.coordinates[0],
+  lat: properties.latSum / properties.count,
+  lon: properties.lonSum / properties.count,
   count: properties.count,
   layer: properties.layer,
   items: properties.items ?? null,
@@ -67,8 +73,10 @@ const getBoundingBox = ({ lat, lon, latDelta, lonDelta }) => {
   return [lon - lonOffset, lat - latOffset, lon + lonOffset, lat + latOffset];
 };
 
-const getZoom = ({ lonDelta }, viewportWidth) =>
-  Math.min(MAX_ZOOM, Math.floor(Math.log2((360 * viewportWidth) / (TILE_SIZE * lonDelta))));
+const getZoom = ({ lonDelta }, viewportWidth) => {
+  const zoom = Math.log2((360 * viewportWidth) / (TILE_SIZE * lonDelta));
+  return Math.min(MAX_ZOOM, Math.floor(zoom + ZOOM_TOLERANCE));
+};
 
 /** Builds the cluster hierarchy of `items`, which is slow, for viewport queries, which are fast. */
 export const createClusterIndex = (items) => {
@@ -77,7 +85,7 @@ export const createClusterIndex = (items) => {
     radius: CLUSTER_RADIUS,
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
-    map: ({ id, layer, count }) => ({ id, layer, count }),
+    map: ({ id, layer, count, latSum, lonSum }) => ({ id, layer, count, latSum, lonSum }),
     reduce: mergeSummary,
   }).load(createFeatures(items));
 

@@ -1,3 +1,4 @@
+import { getDistanceM } from './distance';
 import { getPoliceCategory, POLICE_CATEGORIES } from './policeEvents';
 import { TRAFFIC_CATEGORIES } from './trafficIncidents';
 import { HOUR_MS } from '../lib/durations';
@@ -15,7 +16,6 @@ import { HOUR_MS } from '../lib/durations';
  */
 
 export const MAP_LAYERS = ['police', 'news', 'traffic'];
-export const MAP_WINDOWS_H = [1, 6, 24, 72];
 
 const LONG_TERM_TYPE = 'traffic.longTerm';
 
@@ -83,6 +83,16 @@ export const selectItemsInWindow = (items, windowH, nowMs) =>
       endMs >= nowMs - windowH * HOUR_MS && (layer !== 'traffic' || startMs <= nowMs),
   );
 
+/**
+ * Returns the latest time, up to `nowMs`, at which an item entered or left the window. It selects
+ * the same items as `nowMs` but changes less often, so a clock tick seldom causes reclustering.
+ */
+export const getLastWindowChangeMs = (items, windowH, nowMs) =>
+  items.reduce((latestMs, { startMs, endMs }) => {
+    const exitMs = endMs + windowH * HOUR_MS + 1;
+    return Math.max(latestMs, startMs <= nowMs ? startMs : 0, exitMs <= nowMs ? exitMs : 0);
+  }, 0);
+
 /** `layers` is `{ police, news, traffic }`, each a boolean. */
 export const selectVisibleItems = (items, { layers, hiddenTypes }) =>
   items.filter(({ layer, type }) => layers[layer] && !hiddenTypes.includes(type));
@@ -97,13 +107,12 @@ export const countItemsByType = (items) =>
 export const sortItemsNewestFirst = (items) =>
   [...items].sort((first, second) => second.startMs - first.startMs);
 
-const TOWN_RADIUS_M = 5000;
-const COUNTY_RADIUS_M = 45_000;
+/** Returns copies of `items` with `distanceM` from `point`. Items at one position are newest first. */
+export const sortItemsNearestFirst = (items, point) =>
+  sortItemsNewestFirst(items)
+    .map((item) => ({ ...item, distanceM: getDistanceM(point, item) }))
+    .sort((first, second) => first.distanceM - second.distanceM);
 
-/** Returns the radius of the area that the position of `item` stands for, or null when it is exact. */
-export const getAreaRadiusM = ({ layer, record }) => {
-  if (layer === 'traffic') {
-    return null;
-  }
-  return record.locationPrecision === 'county' ? COUNTY_RADIUS_M : TOWN_RADIUS_M;
-};
+/** Returns the kind of area that the position of `item` stands for, or null when it is exact. */
+export const getItemPrecision = ({ layer, record }) =>
+  ({ police: record.locationPrecision, news: 'municipality', traffic: null })[layer];

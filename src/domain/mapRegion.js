@@ -2,6 +2,8 @@ import { METRES_PER_LATITUDE_DEGREE, RADIANS_PER_DEGREE } from './distance';
 
 /** @typedef {{ lat: number, lon: number, latDelta: number, lonDelta: number }} Region */
 
+export const SWEDEN_REGION = { lat: 62.6, lon: 17, latDelta: 16.5, lonDelta: 17 };
+
 const DEFAULT_MIN_RADIUS_M = 1000;
 const PADDING_FACTOR = 1.35;
 
@@ -32,3 +34,20 @@ export const getRegionForPoints = (points, minRadiusM = DEFAULT_MIN_RADIUS_M) =>
 export const isPointInRegion = ({ lat, lon }, region) =>
   Math.abs(lat - region.lat) <= region.latDelta / 2 &&
   Math.abs(lon - region.lon) <= region.lonDelta / 2;
+
+// Distances north of the centre, as fractions of `latDelta`.
+const MIN_UNCOVERED_OFFSET = 0.04;
+const REVEALED_POINT_OFFSET = 0.18;
+
+/**
+ * Returns `region` panned so that `point` is in its upper half, above a sheet, or null when it is
+ * there already. The halved `latDelta` lets `lonDelta` alone set the zoom, which keeps the clusters.
+ */
+export const getRegionRevealingPoint = (point, region) =>
+  point.lat >= region.lat + region.latDelta * MIN_UNCOVERED_OFFSET
+    ? null
+    : {
+        ...region,
+        lat: point.lat - region.latDelta * REVEALED_POINT_OFFSET,
+        latDelta: region.latDelta / 2,
+      };

@@ -1,5 +1,5 @@
 import { projectPoint } from './camera';
-import { getMarkerDiameter } from '../../../src/components/mapAppearance';
+import { getMarkerDiameter, getMarkerFrameSize } from '../../../src/components/mapAppearance';
 
 export const LABEL_HEIGHT = 16;
 const CHARACTER_WIDTH = 7.5;
@@ -23,7 +23,7 @@ const isBoxInView = ({ x, y, width, height }, size) =>
  */
 export const layoutTownLabels = ({ towns, markers, camera, size }) => {
   const markerBoxes = markers.map((marker) => {
-    const diameter = getMarkerDiameter(marker);
+    const diameter = marker.isSelected ? getMarkerFrameSize(marker) : getMarkerDiameter(marker);
     return { ...projectPoint(marker, camera, size), width: diameter, height: diameter };
   });
 

@@ -21,6 +21,12 @@ describe('findClusters', () => {
     expect(findClusters([UPPSALA, UPPSALA, KNIVSTA], SWEDEN)).toMatchObject([{ count: 3 }]);
   });
 
+  it('positions a cluster at the mean of its items', () => {
+    const [cluster] = findClusters([UPPSALA, UPPSALA, UPPSALA, KNIVSTA], SWEDEN);
+
+    expect(cluster.lat).toBeCloseTo((3 * UPPSALA.lat + KNIVSTA.lat) / 4, 5);
+  });
+
   it('separates neighbouring towns at town zoom', () => {
     expect(findClusters([UPPSALA, KNIVSTA], getRegionAround(UPPSALA, 25_000))).toHaveLength(2);
   });

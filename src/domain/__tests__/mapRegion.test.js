@@ -1,5 +1,10 @@
 import { getDistanceM } from '../distance';
-import { getRegionAround, getRegionForPoints, isPointInRegion } from '../mapRegion';
+import {
+  getRegionAround,
+  getRegionForPoints,
+  getRegionRevealingPoint,
+  isPointInRegion,
+} from '../mapRegion';
 
 const KIRUNA = { lat: 67.86, lon: 20.23 };
 const MALMO = { lat: 55.61, lon: 13 };
@@ -38,5 +43,21 @@ describe('isPointInRegion', () => {
     ['west', { ...MALMO, lon: 12 }],
   ])('rejects a point %s of the region', (_direction, point) => {
     expect(isPointInRegion(point, getRegionAround(MALMO, 10_000))).toBe(false);
+  });
+});
+
+describe('getRegionRevealingPoint', () => {
+  const region = getRegionAround(MALMO, 10_000);
+
+  it('returns null for a point in the upper half', () => {
+    expect(getRegionRevealingPoint({ ...MALMO, lat: MALMO.lat + 0.05 }, region)).toBeNull();
+  });
+
+  it('centres south of a point in the lower half, at the same zoom', () => {
+    const point = { ...MALMO, lat: MALMO.lat - 0.05 };
+    const { lat, lonDelta } = getRegionRevealingPoint(point, region);
+
+    expect(lat).toBeLessThan(point.lat);
+    expect(lonDelta).toBe(region.lonDelta);
   });
 });
