@@ -49,3 +49,7 @@ export const useRequestDevicePlace = () => {
     return devicePlace;
   };
 };
+
+/** Returns true when the permission is denied and only the system settings can grant it. */
+export const useIsLocationBlocked = () =>
+  useStoreState(useStores().location, (state) => state.status === 'denied' && !state.canAskAgain);

@@ -38,7 +38,6 @@ export default [
     scenario: { seed: { homePlaceName: 'Göteborg' }, initialControls: { locationMode: 'denied' } },
     run: async (app) => {
       await openPlaceSearch(app);
-      await app.pressKey('location.useMyPosition');
     },
   },
   { name: 'storage-restored', scenario: { files: { 'records/settings.json': '{' } } },

@@ -29,7 +29,7 @@ export default {
       description: "It is outside SMHI's forecast area.",
     },
     swedenOnly: 'Covers Sweden only',
-    swedenOnlyDescription: '%{provider} has no reports from %{place}.',
+    swedenOnlyDescription: '%{provider} does not report from %{place}.',
     offlineBanner: 'Offline – showing data from %{time}',
     offlineBannerWithoutData: 'Offline – connect to get the latest',
   },
