@@ -10,9 +10,9 @@ export const LIGHT_COLORS = {
   onPrimary: '#FFFFFF',
   primaryInverse: '#7DB4FF',
   police: '#2450D8',
-  traffic: '#A84705',
+  traffic: '#A44504',
   news: '#7136C9',
-  success: '#0C7346',
+  success: '#0B7044',
   warning: '#845600',
   danger: '#B82822',
 };
