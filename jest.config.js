@@ -1,3 +1,7 @@
+// The app shows Stockholm time on every device, so all tests run in a zone that differs from it
+// in date, offset and daylight-saving rules.
+process.env.TZ = 'Pacific/Auckland';
+
 // Name prefixes of the packages that ship ES modules or JSX, which Jest must transform.
 const UNCOMPILED_PACKAGES = [
   'react-native',

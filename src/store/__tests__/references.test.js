@@ -1,0 +1,43 @@
+import fc from 'fast-check';
+
+import { buildPlace, buildTripToSave } from '../../../test/fixtures/places';
+import { openRecords } from '../../../test/openRecords';
+
+const getId = (records, recordType, index) => records.getState(recordType)[index]?.id;
+
+const EDITS = {
+  setHome: ({ actions }, index) => actions.setHomePlace(buildPlace(index)),
+  addWeather: ({ actions }, index) => actions.addWeatherPlace(buildPlace(index)),
+  moveWeather: (records, index) =>
+    records.actions.moveWeatherPlace(getId(records, 'weatherPlaces', index), -1),
+  deleteWeather: (records, index) =>
+    records.actions.deleteWeatherPlace(getId(records, 'weatherPlaces', index)),
+  saveTrip: ({ actions }, index) =>
+    actions.saveTrip(buildTripToSave(buildPlace(index), buildPlace(index + 1))),
+  deleteTrip: (records, index) =>
+    records.actions.deleteSavedTrip(getId(records, 'savedTrips', index)),
+};
+
+const editSequence = fc.array(fc.tuple(fc.constantFrom(...Object.keys(EDITS)), fc.nat(3)), {
+  maxLength: 25,
+  size: 'max',
+});
+
+it('stores exactly the places that are referred to, after any sequence of edits', () =>
+  fc.assert(
+    fc.asyncProperty(editSequence, async (edits) => {
+      const records = await openRecords();
+      for (const [editName, index] of edits) {
+        await EDITS[editName](records, index);
+      }
+
+      const { getState } = await openRecords(records.fileSystem);
+      const referencedIds = [
+        getState('settings').homePlaceId ?? [],
+        getState('weatherPlaces').map(({ placeId }) => placeId),
+        getState('savedTrips').flatMap(({ fromPlaceId, toPlaceId }) => [fromPlaceId, toPlaceId]),
+      ].flat();
+      expect(new Set(getState('places').map(({ id }) => id))).toEqual(new Set(referencedIds));
+    }),
+    { seed: 20270110, numRuns: 60 },
+  ));
