@@ -1,4 +1,4 @@
-import { isWebUrl, normalizeSearchText, readText } from '../../lib/text';
+import { getDomain, isWebUrl, normalizeSearchText, readText } from '../../lib/text';
 import { parseRecords } from '../parseRecords';
 import SourceError from '../SourceError';
 import { cleanTitle } from './cleanTitle';
@@ -7,7 +7,6 @@ import { repairJson } from './repairJson';
 export const PROVIDER_NAME = 'GDELT';
 
 const SEEN_DATE_PATTERN = /^(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)(\d\d)Z$/;
-const HOST_PATTERN = /\/\/(?:www\.)?([^/?#]*)/;
 const MAX_QUOTED_LENGTH = 200;
 
 /** Handles a body that is not valid JSON. GDELT also sends its refusals with status 200. */
@@ -44,7 +43,7 @@ const parseArticle = (record) => {
   if (!isWebUrl(url) || !seenAt) {
     return null;
   }
-  const domain = readText(record.domain) ?? url.match(HOST_PATTERN)[1];
+  const domain = readText(record.domain) ?? getDomain(url);
   const language = readText(record.language);
   const title = cleanTitle(readText(record.title) ?? '', { domain, language });
   const sourceCountry = readText(record.sourcecountry);

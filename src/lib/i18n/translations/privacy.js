@@ -2,7 +2,7 @@ export default {
   en: {
     title: 'No account, no ads, no tracking',
     summary:
-      'Your places, trips and settings are stored only on this phone. Utkik has no server and collects nothing: it asks each provider directly.',
+      'Your places, trips and settings are stored on this phone (and in an iPhone’s backup). Utkik has no server and collects nothing: it asks each provider directly.',
     emergencyTitle: 'In an emergency, call 112',
     emergencyDescription:
       'Utkik does not show public emergency alerts (VMA), and its reports can be late or incomplete.',
@@ -15,7 +15,8 @@ export default {
       },
       police: {
         title: 'Polismyndigheten',
-        description: 'No place. Utkik loads all of Sweden and picks the nearby events on your phone.',
+        description:
+          'No place. Utkik loads all of Sweden and picks the nearby events on your phone.',
       },
       traffic: {
         title: 'Trafikverket',
@@ -43,7 +44,7 @@ export default {
       },
     },
     everyRequest:
-      "Every provider also sees your IP address and the app's name and version. Place search and route finding run on your phone.",
+      "Each of them also sees your IP address, and the data providers see the app's name and version. Place search and route finding run on your phone.",
     creditsTitle: 'Data from',
     credits: {
       smhi: 'Forecasts and warnings, processed by Utkik · CC BY 4.0',
@@ -64,7 +65,7 @@ export default {
   sv: {
     title: 'Inget konto, ingen reklam, ingen spårning',
     summary:
-      'Dina platser, resor och inställningar sparas bara i den här telefonen. Utkik har ingen server och samlar inte in något, utan frågar varje källa direkt.',
+      'Dina platser, resor och inställningar sparas i den här telefonen (och i säkerhetskopian av en iPhone). Utkik har ingen server och samlar inte in något, utan frågar varje källa direkt.',
     emergencyTitle: 'Ring 112 i en nödsituation',
     emergencyDescription:
       'Utkik visar inte viktigt meddelande till allmänheten (VMA), och rapporterna kan vara sena eller ofullständiga.',
@@ -77,7 +78,8 @@ export default {
       },
       police: {
         title: 'Polisen',
-        description: 'Ingen plats. Utkik hämtar hela Sverige och väljer ut händelserna i telefonen.',
+        description:
+          'Ingen plats. Utkik hämtar hela Sverige och väljer ut händelserna i telefonen.',
       },
       traffic: {
         title: 'Trafikverket',
@@ -105,7 +107,7 @@ export default {
       },
     },
     everyRequest:
-      'Alla källor ser också din IP-adress och appens namn och version. Platser söks och rutter beräknas i telefonen.',
+      'Alla ser också din IP-adress, och datakällorna ser appens namn och version. Platser söks och rutter beräknas i telefonen.',
     creditsTitle: 'Data från',
     credits: {
       smhi: 'Prognoser och varningar, bearbetade av Utkik · CC BY 4.0',
