@@ -62,7 +62,7 @@ ArticleRow.propTypes = {
 
 const styles = StyleSheet.create({
   row: { gap: 3, paddingVertical: 11 },
-  featuredRow: { gap: 10, paddingTop: 6, paddingBottom: 18 },
+  featuredRow: { gap: 10, paddingTop: 6, paddingBottom: 10 },
   details: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
   source: { flex: 1 },
 });
