@@ -40,6 +40,7 @@ export const DARK_COLORS = {
 export const FIXED_COLORS = {
   brandNavy: '#0B2A63',
   brandSun: '#FFCB45',
+  noForecast: '#8A94A6',
   yellowWarning: '#FFD43B',
   orangeWarning: '#FF9433',
   redWarning: '#D92D20',
