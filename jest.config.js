@@ -11,6 +11,7 @@ const UNCOMPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@rneui',
+  '@gorhom', // Its worklets need the Babel plugin.
   'toastify-react-native',
   'supercluster',
   'kdbush',
