@@ -49,7 +49,8 @@ export const sortIncidents = (incidents) =>
       Date.parse(second.startTime) - Date.parse(first.startTime),
   );
 
-const getIncidentDistanceM = (incident, point) =>
+/** Returns the distance from `point` to the nearest part of the incident's point and lines. */
+export const getIncidentDistanceM = (incident, point) =>
   incident.lines.reduce(
     (minDistanceM, line) => Math.min(minDistanceM, getDistanceToLineM(point, line)),
     getDistanceM(point, incident),

@@ -9,6 +9,7 @@ import {
   Tag,
   trafficIncidentPropType,
 } from '../../components';
+import { getIncidentDistanceM } from '../../domain/trafficIncidents';
 import { useDistanceField, useFormatters, useNow, useTranslation } from '../../hooks';
 import { joinDetails } from '../../lib/formatters';
 
@@ -17,7 +18,7 @@ const TrafficIncidentDetailPage = ({ route }) => {
   const { language, translate } = useTranslation();
   const { formatDateTime, formatRelativeTime } = useFormatters();
   const nowMs = useNow();
-  const distanceField = useDistanceField(incident);
+  const distanceField = useDistanceField(incident, getIncidentDistanceM);
   const icon = getTrafficIncidentIcon(incident);
   const title = getTrafficIncidentTitle(incident, language);
   const closedText = translate('traffic.roadClosed');
