@@ -34,13 +34,19 @@ const groupByDay = (entries) => {
 
 const createSection = (kind, entries) => ({ key: kind, kind, entries });
 
-const toPoliceEntries = (events, translateType) =>
+const toPoliceEntries = (events, translateType, { includesCounty = false } = {}) =>
   events.map((event) => ({
     item: event,
     category: getPoliceCategory(event),
     timeMs: Date.parse(event.occurredAt),
     searchText: buildSearchText(
-      [translateType(event.type), event.type, event.locationName, event.county, event.summary],
+      [
+        translateType(event.type),
+        event.type,
+        event.locationName,
+        includesCounty && event.county,
+        event.summary,
+      ],
       { includesAllNumbers: true },
     ),
   }));
@@ -54,10 +60,11 @@ export const buildLocalPoliceSections = (events, place, translateType) => {
   ];
 };
 
-/** Returns all events by day. They have `distanceM` when `place` is given. */
+/** Returns all events by day, searchable by county too. They have `distanceM` when `place` is given. */
 export const buildNationalPoliceSections = (events, place, translateType) => {
   const addDistance = (event) => ({ ...event, distanceM: getEventDistanceM(event, place) });
-  return groupByDay(toPoliceEntries(place ? events.map(addDistance) : events, translateType));
+  const listedEvents = place ? events.map(addDistance) : events;
+  return groupByDay(toPoliceEntries(listedEvents, translateType, { includesCounty: true }));
 };
 
 /**
