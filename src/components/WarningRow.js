@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-import { useClockValue, useFormatters, useTranslation } from '../hooks';
+import { useClockValue, useFormatters, useIsStackedLayout, useTranslation } from '../hooks';
 import { joinDetails } from '../lib/formatters';
 import { WARNING_APPEARANCE } from './itemAppearance';
 import ItemRow from './ItemRow';
@@ -11,6 +11,7 @@ const WarningRow = ({ warning }) => {
   const navigation = useNavigation();
   const { language, translate } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const isStacked = useIsStackedLayout();
   const { level, title, areaName, startTime, endTime } = warning;
   const { icon, color, iconColor } = WARNING_APPEARANCE[level];
   const period = useClockValue((nowMs) =>
@@ -30,7 +31,7 @@ const WarningRow = ({ warning }) => {
       iconColor={iconColor}
       title={`${translate(`warnings.levels.${level}`)}: ${title[language]}`}
       description={joinDetails(period, areaName[language])}
-      trailingIcon="chevron-right"
+      trailingIcon={isStacked ? undefined : 'chevron-right'}
       onPress={() => navigation.navigate('WarningDetail', { warning })}
     />
   );

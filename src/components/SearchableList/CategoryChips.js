@@ -17,7 +17,8 @@ const CategoryChips = ({ sourceName, categories, countByCategory, value = null, 
     },
     ...categories.map((category) => ({
       category,
-      name: translate(`eventList.categories.${sourceName}.${category}`),
+      // The map's filter offers the same categories, under the same names.
+      name: translate(`map.types.${sourceName}.${category}`),
       count: countByCategory[category] ?? 0,
     })),
   ];

@@ -1,7 +1,7 @@
 export default {
   en: {
     titles: { police: 'Police events', traffic: 'Traffic incidents' },
-    searchLabels: { police: 'Search type, place or text', traffic: 'Search road, place or text' },
+    searchLabels: { police: 'Search events', traffic: 'Search road or place' },
     scopes: { local: 'Near %{place}', national: 'All of Sweden' },
     policeDistanceNote: 'Distances are from %{place} to the municipality, not the exact spot.',
     trafficNote: 'Reported by Trafikverket within 25 km.',
@@ -12,23 +12,6 @@ export default {
     },
     eventCount: { one: '1 report', other: '%{count} reports' },
     allCategories: 'All',
-    categories: {
-      police: {
-        traffic: 'Traffic',
-        violence: 'Violence',
-        theft: 'Theft',
-        fire: 'Fire',
-        other: 'Other',
-      },
-      traffic: {
-        accident: 'Accidents',
-        closure: 'Closures',
-        obstacle: 'Obstacles',
-        roadworks: 'Roadworks',
-        ferry: 'Ferries',
-        other: 'Other',
-      },
-    },
     noMatches: 'No matches',
     noMatchesDescription: {
       police: 'Try a municipality or a type of event. The police write their reports in Swedish.',
@@ -38,7 +21,7 @@ export default {
   },
   sv: {
     titles: { police: 'Polishändelser', traffic: 'Trafikhändelser' },
-    searchLabels: { police: 'Sök typ, plats eller text', traffic: 'Sök väg, plats eller text' },
+    searchLabels: { police: 'Sök händelse', traffic: 'Sök väg eller ort' },
     scopes: { local: 'Nära %{place}', national: 'Hela Sverige' },
     policeDistanceNote:
       'Avstånden gäller från %{place} till kommunen, inte till den exakta platsen.',
@@ -50,23 +33,6 @@ export default {
     },
     eventCount: { one: '1 händelse', other: '%{count} händelser' },
     allCategories: 'Alla',
-    categories: {
-      police: {
-        traffic: 'Trafik',
-        violence: 'Våld',
-        theft: 'Stöld',
-        fire: 'Brand',
-        other: 'Övrigt',
-      },
-      traffic: {
-        accident: 'Olyckor',
-        closure: 'Avstängningar',
-        obstacle: 'Hinder',
-        roadworks: 'Vägarbeten',
-        ferry: 'Färjor',
-        other: 'Övrigt',
-      },
-    },
     noMatches: 'Inga träffar',
     noMatchesDescription: {
       police: 'Prova med en kommun eller en typ av händelse.',

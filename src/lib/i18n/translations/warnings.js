@@ -27,7 +27,7 @@ export default {
     openPeriod: '%{start} – tills vidare',
     checkFailed: 'Varningar kunde inte kontrolleras',
     retry: 'Tryck för att försöka igen',
-    detailTitle: 'Vädervarning',
+    detailTitle: 'Varning',
     statuses: { upcoming: 'Kommande', active: 'Gäller nu', ended: 'Har upphört' },
     issued: 'Utfärdad av %{provider}',
   },
