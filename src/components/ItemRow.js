@@ -30,7 +30,7 @@ const ItemRow = ({
             {title}
           </Text>
           {Boolean(trailingText) && (
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" style={styles.trailingText}>
               {trailingText}
             </Text>
           )}
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   title: { flexShrink: 1 },
+  trailingText: { flexShrink: 0 },
 });
 
 export default ItemRow;

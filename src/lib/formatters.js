@@ -5,6 +5,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 import { toStockholmTime } from './stockholmTime';
 
 const MISSING_VALUE = '–';
+const MAX_OFFSET_WITHOUT_YEAR_MS = 180 * DAY_MS;
 const NUMBER_LOCALES = { en: 'en-GB', sv: 'sv-SE' };
 const DAY_KEY_BY_OFFSET = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
@@ -71,8 +72,8 @@ const createTimeFormatters = (language, translate) => {
   const formatClockTime = (time) => formatTime(time, 'HH:mm');
 
   const formatDate = (time, nowMs) => {
-    const isSameYear = toStockholmTime(time).year() === toStockholmTime(nowMs).year();
-    return formatTime(time, isSameYear ? 'D MMM' : 'D MMM YYYY');
+    const needsYear = Math.abs(new Date(time) - nowMs) > MAX_OFFSET_WITHOUT_YEAR_MS;
+    return formatTime(time, needsYear ? 'D MMM YYYY' : 'D MMM');
   };
 
   const formatDay = (time, nowMs) => {

@@ -39,7 +39,8 @@ describe('times', () => {
     ['2027-01-11T08:30:00Z', '12 min ago'],
     ['2027-01-10T08:43:00Z', '23 h ago'],
     ['2027-01-10T08:42:00Z', '10 Jan 09:42'],
-    ['2026-12-31T08:42:00Z', '31 Dec 2026 09:42'],
+    ['2026-12-31T08:42:00Z', '31 Dec 09:42'],
+    ['2026-03-02T08:42:00Z', '2 Mar 2026 09:42'],
     ['2027-01-11T10:00:00Z', '11 Jan 11:00'],
   ])('formats %s relative to the clock as "%s"', (time, expected) => {
     expect(english.formatRelativeTime(time, NOW_MS)).toBe(expected);
