@@ -3,7 +3,7 @@ import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useClockValue, useFormatters, useTranslation } from '../hooks';
+import { useClockValue, useFormatters, useIsStackedLayout, useTranslation } from '../hooks';
 import { joinDetails, joinLabels } from '../lib/formatters';
 import { getLanguageCode, translateLanguageName } from '../lib/i18n/regionNames';
 import { articlePropType } from './propTypes';
@@ -20,6 +20,8 @@ const ArticleRow = ({ article, opensBrowser = false, showsPlace = false, isFeatu
   const { formatRelativeTime } = useFormatters();
   const time = useClockValue((nowMs) => formatRelativeTime(article.seenAt, nowMs));
   const { url, title, domain } = article;
+  const isStacked = useIsStackedLayout();
+  const languageCode = getLanguageCode(article.language);
   const detailColor = isFeatured ? 'onGradientSecondary' : 'textSecondary';
 
   const openArticle = () =>
@@ -37,17 +39,19 @@ const ArticleRow = ({ article, opensBrowser = false, showsPlace = false, isFeatu
         variant={isFeatured ? 'heading' : 'body'}
         weight={isFeatured ? 'bold' : 'medium'}
         color={isFeatured ? 'onGradient' : 'text'}
-        numberOfLines={4}
+        numberOfLines={isStacked ? 8 : 4}
       >
         {title}
       </Text>
       <View style={styles.details}>
         <Text variant="caption" color={detailColor} style={styles.source}>
-          {joinDetails(showsPlace && article.placeName, domain, time)}
+          {joinDetails(showsPlace && article.placeName, domain, time, isStacked && languageCode)}
         </Text>
-        <Text variant="label" color={detailColor}>
-          {getLanguageCode(article.language)}
-        </Text>
+        {!isStacked && (
+          <Text variant="label" color={detailColor}>
+            {languageCode}
+          </Text>
+        )}
       </View>
     </Touchable>
   );
