@@ -12,7 +12,7 @@ import { getPassingTimeMs } from './routeSampling';
  * @property {object[]} policeEvents From `matchPoliceEvents`.
  * @property {object[]} warnings From `matchWarnings`.
  * @property {({ hours: object[] } | undefined)[]} forecasts One per weather sample of the plan.
- * @property {Object<string, import('./coverageGaps').SourceStatus>} sourceStatuses
+ * @property {Object<string, import('./sourceStatus').SourceStatus>} sourceStatuses
  */
 
 /**
@@ -33,7 +33,7 @@ export const selectPassedIncidents = ({ route }, incidents, departAtMs) =>
     ),
   );
 
-export const selectPassedWarnings = ({ route }, warnings, departAtMs) =>
+const selectPassedWarnings = ({ route }, warnings, departAtMs) =>
   warnings.filter((warning) =>
     warning.routeIntervals.some((interval) =>
       isWarningActive(warning, getExposureTimeMs(route, departAtMs, interval, warning)),
@@ -41,7 +41,7 @@ export const selectPassedWarnings = ({ route }, warnings, departAtMs) =>
   );
 
 /** Returns the plan's weather samples with `passingTimeMs` and the nearest `hour`, or null. */
-export const getPassingWeather = ({ route, weatherSamples }, forecasts, departAtMs) =>
+const getPassingWeather = ({ route, weatherSamples }, forecasts, departAtMs) =>
   weatherSamples.map((sample, index) => {
     const passingTimeMs = getPassingTimeMs(route, departAtMs, sample.routeDistanceM);
     const forecastHours = forecasts[index]?.hours ?? [];
@@ -50,8 +50,8 @@ export const getPassingWeather = ({ route, weatherSamples }, forecasts, departAt
   });
 
 /**
- * Returns the risk of one departure: the result of `calculateRisk`, the `advisories`, the
- * `coverageGaps`, and `isAllClear`, which is the only state that may be shown as safe.
+ * Returns the risk of one departure: the result of `calculateRisk`, the weather `samples`, the
+ * `advisories` and the `coverageGaps`.
  * @param {object} plan From `createRoutePlan`.
  * @param {TripConditions} conditions
  */
@@ -64,7 +64,6 @@ export const assessTrip = (plan, conditions, departAtMs) => {
   const risk = calculateRisk({ incidents, policeEvents, samples, departAtMs });
   const advisories = listAdvisories({ warnings, incidents, samples });
   const coverageGaps = listCoverageGaps({ route: plan.route, samples, sourceStatuses });
-  const isAllClear = risk.level === 'low' && advisories.length === 0 && coverageGaps.length === 0;
 
-  return { ...risk, departAtMs, samples, advisories, coverageGaps, isAllClear };
+  return { ...risk, departAtMs, samples, advisories, coverageGaps };
 };

@@ -27,6 +27,19 @@ const findBestAssessment = (assessments) => {
   return best;
 };
 
+/** Returns `{ code, count }` for the reasons and advisories that `baseline` has and `other` lacks. */
+export const listAvoidedHazards = (baseline, other) => {
+  const listHazards = ({ reasons, advisories }) => [...advisories, ...reasons];
+  const otherKeys = listHazards(other).map(({ key }) => key);
+  const codes = listHazards(baseline)
+    .filter(({ key }) => !otherKeys.includes(key))
+    .map(({ code }) => code);
+  return [...new Set(codes)].map((code) => ({
+    code,
+    count: codes.filter((otherCode) => otherCode === code).length,
+  }));
+};
+
 /**
  * Assesses `firstDepartAtMs` and the 11 whole hours after it. `best` is the earliest assessment with
  * the lowest score that has no advisory which another lacks, or null when each has one.

@@ -1,14 +1,14 @@
 import { isInSweden } from '../countries';
 
 /**
- * @typedef {'complete' | 'failed' | 'stale' | 'notConfigured' | 'partial'} SourceStatus
+ * @typedef {import('./sourceStatus').SourceStatus} SourceStatus
  * @typedef {{ code: 'source', source: string, status: SourceStatus }
  *   | { code: 'noForecast', sampleCount: number }
  *   | { code: 'outsideSweden' }
  *   | { code: 'estimatedRoute', share: number }} CoverageGap Something that was not checked.
  */
 
-const RISK_SOURCES = ['traffic', 'police', 'weather', 'warnings'];
+export const RISK_SOURCES = ['traffic', 'police', 'weather', 'warnings'];
 const MAX_ESTIMATED_SHARE = 0.25;
 
 const hasRiskValues = ({ hour }) =>

@@ -1,12 +1,12 @@
 const formatCoordinates = ({ lat, lon }) => `${lat.toFixed(5)},${lon.toFixed(5)}`;
 
 const MAPS_APPS = {
-  ios: {
+  apple: {
     baseUrl: 'https://maps.apple.com/?dirflg=d',
     originParameter: 'saddr',
     destinationParameter: 'daddr',
   },
-  android: {
+  google: {
     baseUrl: 'https://www.google.com/maps/dir/?api=1&travelmode=driving',
     originParameter: 'origin',
     destinationParameter: 'destination',
@@ -14,12 +14,12 @@ const MAPS_APPS = {
 };
 
 /**
- * Returns the URL that opens driving directions in the platform's maps app. Without `from`, the
+ * Returns the URL that opens driving directions in `mapsApp`. Without `from`, the
  * maps app starts at the device's position.
- * @param {'ios' | 'android'} platform
+ * @param {'apple' | 'google'} mapsApp
  */
-export const createNavigationUrl = (platform, { from, to }) => {
-  const { baseUrl, originParameter, destinationParameter } = MAPS_APPS[platform];
+export const createNavigationUrl = (mapsApp, { from, to }) => {
+  const { baseUrl, originParameter, destinationParameter } = MAPS_APPS[mapsApp];
   const originQuery = from ? `&${originParameter}=${formatCoordinates(from)}` : '';
   return `${baseUrl}${originQuery}&${destinationParameter}=${formatCoordinates(to)}`;
 };

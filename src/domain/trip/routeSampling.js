@@ -16,7 +16,7 @@ export const decodePolyline = (polyline) =>
   polylineCodec.decode(polyline).map(([lat, lon]) => ({ lat, lon }));
 
 /** Returns the distance in metres from the start of `line` to each of its points. */
-export const getCumulativeDistancesM = (line) => {
+const getCumulativeDistancesM = (line) => {
   let totalM = 0;
   return line.map((point, index) => {
     totalM += index === 0 ? 0 : getDistanceM(line[index - 1], point);
@@ -54,6 +54,21 @@ export const sampleLine = (line, intervalM, nominalLengthM) => {
 /** The polyline omits small bends, so distances are scaled to add up to `route.distanceM`. */
 export const sampleRoute = (route, intervalM) =>
   sampleLine(decodePolyline(route.polyline), intervalM, route.distanceM);
+
+/** Returns the segments of `route`, each with the `points` of the polyline that it covers. */
+export const splitPolyline = (route) => {
+  const line = decodePolyline(route.polyline);
+  const distancesM = getCumulativeDistancesM(line);
+  const findNearestIndex = (routeDistanceM) => {
+    const targetM = distancesM.at(-1) * (routeDistanceM / route.distanceM);
+    const errorsM = distancesM.map((distanceM) => Math.abs(distanceM - targetM));
+    return errorsM.indexOf(Math.min(...errorsM));
+  };
+  return route.segments.map((segment) => ({
+    ...segment,
+    points: line.slice(findNearestIndex(segment.startM), findNearestIndex(segment.endM) + 1),
+  }));
+};
 
 /** Returns the passing time in epoch milliseconds at `routeDistanceM` from the start of `route`. */
 export const getPassingTimeMs = (route, departAtMs, routeDistanceM) =>

@@ -25,6 +25,15 @@ export const findTownsPassed = async (geocode, weatherSamples, routeIndex) => {
     .sort((first, second) => first.routeDistanceM - second.routeDistanceM);
 };
 
+/** Returns the name of the place by which a position on the route is described. */
+export const findTownName = ({ towns, weatherSamples }, routeDistanceM) => {
+  const getGapM = (item) => Math.abs(item.routeDistanceM - routeDistanceM);
+  const nearest = [...towns, ...weatherSamples].reduce((best, item) =>
+    getGapM(item) < getGapM(best) ? item : best,
+  );
+  return (nearest.place ?? nearest).name;
+};
+
 const getAreaName = (place) => place.municipality ?? place.name;
 
 /**

@@ -12,6 +12,7 @@ import {
 import { buildSquarePolygon, buildWeatherWarning } from '../../../../test/fixtures/weather';
 import { HOUR_MS } from '../../../lib/durations';
 import { assessTrip } from '../assessTrip';
+import { isAllClear, summarizeRisk } from '../riskSummary';
 
 // The route is 100 km long and takes 2 h, so kilometre 50 is passed 1 h after the departure.
 const assessRoute = async ({
@@ -25,7 +26,8 @@ const assessRoute = async ({
     forecasts: buildForecasts(plan, getWeather),
     ...records,
   });
-  return assessTrip(plan, conditions, departAtMs);
+  const assessment = assessTrip(plan, conditions, departAtMs);
+  return { ...assessment, isAllClear: isAllClear(summarizeRisk(assessment)) };
 };
 
 const listAdvisoryCodes = async (input) =>

@@ -15,6 +15,7 @@ import { getDistanceM, getDistanceToLineM, roundPoint } from '../../distance';
 import { assessTrip } from '../assessTrip';
 import { compareDepartureTimes } from '../compareDepartureTimes';
 import { getCorridorCircles } from '../corridorCircles';
+import { isAllClear, summarizeRisk } from '../riskSummary';
 import { createRouteIndex } from '../routeIndex';
 import { decodePolyline, sampleRoute } from '../routeSampling';
 
@@ -204,14 +205,14 @@ describe('the risk', () => {
         recordsArbitrary,
         fc.constantFrom(...Object.keys(EMPTY_RECORDS)),
         (records, source) => {
-          const { score, isAllClear } = assessRecords({
+          const assessment = assessRecords({
             ...records,
             ...EMPTY_RECORDS[source],
             sourceStatuses: { [source]: 'failed' },
           });
 
-          expect(score).toBeLessThanOrEqual(assessRecords(records).score);
-          expect(isAllClear).toBe(false);
+          expect(assessment.score).toBeLessThanOrEqual(assessRecords(records).score);
+          expect(isAllClear(summarizeRisk(assessment))).toBe(false);
         },
       ),
       OPTIONS,
