@@ -11,7 +11,6 @@ const UNCOMPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@rneui',
-  '@gorhom', // Its worklets need the Babel plugin.
   'toastify-react-native',
   'supercluster',
   'kdbush',
