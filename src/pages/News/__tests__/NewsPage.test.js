@@ -96,6 +96,18 @@ describe('the scope', () => {
     expect(screen.getAllByRole('button', { name: ARTICLE_LABEL })).not.toHaveLength(0);
   });
 
+  it('follows "Show all" on Now each time', async () => {
+    await renderApp();
+    await pressTab('World');
+    await pressButton('Show all, World news');
+    await pressTab('Local');
+    await pressTab('Now');
+
+    await pressButton('Show all, World news');
+
+    expect(screen.getByRole('tab', { name: 'International' })).toBeSelected();
+  });
+
   it('stays selected after a visit to another tab', async () => {
     await openNews();
     await pressTab('International');
