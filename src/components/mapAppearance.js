@@ -9,9 +9,9 @@ export const MAP_PALETTES = {
     markerOutline: '#FFFFFF',
   },
   dark: {
-    land: '#1A2433',
-    water: '#0B1524',
-    road: '#2B384D',
+    land: '#1D2838',
+    water: '#0A1424',
+    road: '#2E3C52',
     border: '#46546B',
     label: '#9DA9BC',
     markerOutline: '#151D2C',

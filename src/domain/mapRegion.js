@@ -35,19 +35,22 @@ export const isPointInRegion = ({ lat, lon }, region) =>
   Math.abs(lat - region.lat) <= region.latDelta / 2 &&
   Math.abs(lon - region.lon) <= region.lonDelta / 2;
 
-// Distances north of the centre, as fractions of `latDelta`.
-const MIN_UNCOVERED_OFFSET = 0.04;
-const REVEALED_POINT_OFFSET = 0.18;
+// The part of the viewport that neither the controls nor a sheet cover, in fractions of its size.
+const UNCOVERED_AREA = { northOffset: 0.18, height: 0.28, width: 0.7 };
 
 /**
- * Returns `region` panned so that `point` is in its upper half, above a sheet, or null when it is
+ * Returns `region` panned so that `point` is between the controls and a sheet, or null when it is
  * there already. The halved `latDelta` lets `lonDelta` alone set the zoom, which keeps the clusters.
  */
-export const getRegionRevealingPoint = (point, region) =>
-  point.lat >= region.lat + region.latDelta * MIN_UNCOVERED_OFFSET
+export const getRegionRevealingPoint = (point, { lat, lon, latDelta, lonDelta }) => {
+  const latOffset = latDelta * UNCOVERED_AREA.northOffset;
+  const uncoveredRegion = {
+    lat: lat + latOffset,
+    lon,
+    latDelta: latDelta * UNCOVERED_AREA.height,
+    lonDelta: lonDelta * UNCOVERED_AREA.width,
+  };
+  return isPointInRegion(point, uncoveredRegion)
     ? null
-    : {
-        ...region,
-        lat: point.lat - region.latDelta * REVEALED_POINT_OFFSET,
-        latDelta: region.latDelta / 2,
-      };
+    : { lat: point.lat - latOffset, lon: point.lon, latDelta: latDelta / 2, lonDelta };
+};

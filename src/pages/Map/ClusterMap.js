@@ -12,13 +12,14 @@ import { mapItemsPropType } from './propTypes';
 import { useMapMarkers } from './useMapMarkers';
 
 /** Returns the circle of the area that the position of `items` stands for, when it is not exact. */
-const createAreaCircles = (items, colors) => {
+const createAreaCircles = ({ cluster, items }, colors) => {
   const item = items.find(getItemPrecision);
   if (!item) {
     return [];
   }
   const radiusM = AREA_RADIUS_M[getItemPrecision(item)];
-  return [{ id: item.id, lat: item.lat, lon: item.lon, radiusM, color: colors[item.layer] }];
+  const color = colors[cluster.layer ?? 'textSecondary'];
+  return [{ id: item.id, lat: item.lat, lon: item.lon, radiusM, color }];
 };
 
 const ClusterMap = ({ items, camera, selection = undefined, onSelect, onDeselect }) => {
@@ -31,7 +32,7 @@ const ClusterMap = ({ items, camera, selection = undefined, onSelect, onDeselect
   const clusters = useMemo(() => index.findClusters(region, width), [index, region, width]);
   const markers = useMapMarkers(clusters, selection?.cluster);
   const circles = useMemo(
-    () => createAreaCircles(selection?.items ?? [], colors),
+    () => (selection ? createAreaCircles(selection, colors) : []),
     [selection, colors],
   );
 
