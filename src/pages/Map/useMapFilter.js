@@ -3,11 +3,9 @@ import { useState } from 'react';
 import { DEFAULT_HIDDEN_TYPES, MAP_LAYERS } from '../../domain/mapItems';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
 import { useActions, useRunEdit, useSetting } from '../../hooks';
+import { toggleValue } from '../../lib/toggleValue';
 
 const ALL_LAYERS = Object.fromEntries(MAP_LAYERS.map((layer) => [layer, true]));
-
-const toggleValue = (values, value) =>
-  values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 
 /** The layers start from Settings and follow a change there. Only the time window is stored. */
 export const useMapFilter = () => {

@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS, LANGUAGE_OPTIONS, THEME_OPTIONS } from '../../domain/settings';
 import { TICKERS } from '../../domain/tickers';
+import { toggleValue } from '../../lib/toggleValue';
 
 /**
  * The sections and rows of the page. `type` selects a row's component. A row's `name` is its key
@@ -62,10 +63,7 @@ export const SETTINGS_SECTIONS = [
         icon: 'chart-line',
         options: TICKERS.map(({ symbol, label }) => ({ value: symbol, label })),
         isChecked: (symbols, symbol) => symbols.includes(symbol),
-        toggleOption: (symbols, symbol) =>
-          symbols.includes(symbol)
-            ? symbols.filter((value) => value !== symbol)
-            : [...symbols, symbol],
+        toggleOption: toggleValue,
       },
     ],
   },
