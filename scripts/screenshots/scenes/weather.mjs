@@ -55,10 +55,23 @@ export default [
       await app.scrollDown(3000);
     },
   }),
+  defineScene('swiped', {
+    run: async (app) => {
+      await app.page.mouse.move(200, 200);
+      await app.page.mouse.wheel(app.page.viewportSize().width, 0);
+      await app.waitFor(800);
+    },
+  }),
+  defineScene('long-press', {
+    run: async (app) => {
+      await openCard(app, 'Kiruna');
+      await app.page.mouse.click(200, 240, { delay: 900 });
+    },
+  }),
   defineScene('end', { run: (app) => app.scrollDown(3000) }),
   defineScene('warning', { run: (app) => openCard(app, 'Åre') }),
   defineScene('long-name', { run: renameCard }),
-  defineScene('menu', { run: openMenu }),
+
   defineScene('rename-too-long', { run: (app) => typeName(app, `${LONG_NAME}!`) }),
   defineScene('deleted', {
     run: async (app) => {
@@ -80,6 +93,8 @@ export default [
     run: async (app) => {
       await app.setControls({ modes: FAILING_MODES });
       await app.skipMinutes(31);
+      // An overdue poll starts after one second.
+      await app.waitFor(1500);
     },
   }),
   defineScene('offline', {

@@ -17,6 +17,8 @@ import { SPACING } from '../../../theme';
 import { cardPropType } from '../propTypes';
 import { POSITION_CARD_ID } from '../useWeatherCards';
 
+const MAX_LARGE_NAME_LENGTH = 28;
+
 /** The gradient, heading and menu gesture of a card. Its content scrolls inside it. */
 const CardFrame = ({ card, gradientName, query = undefined, onOpenMenu, children }) => {
   const { colors } = useAppTheme();
@@ -54,7 +56,11 @@ const CardFrame = ({ card, gradientName, query = undefined, onOpenMenu, children
           >
             <View style={styles.header}>
               <View style={styles.fill}>
-                <Text variant="heading" color="onGradient" role="heading">
+                <Text
+                  variant={card.name.length > MAX_LARGE_NAME_LENGTH ? 'cardTitle' : 'heading'}
+                  color="onGradient"
+                  role="heading"
+                >
                   {card.name}
                 </Text>
                 <Text variant="caption" color="onGradientSecondary">

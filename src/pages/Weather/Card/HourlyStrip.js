@@ -15,7 +15,7 @@ import { hoursPropType } from '../propTypes';
 import HourColumn, { CURVE_AREA } from './HourColumn';
 
 const HOUR_COUNT = 24;
-const COLUMN_WIDTH = 52;
+const COLUMN_WIDTH = 50;
 // A smaller range is not stretched to the full height, so that steady weather looks steady.
 const MIN_CURVE_RANGE_C = 5;
 
