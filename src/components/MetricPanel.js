@@ -1,17 +1,21 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useAppTheme, useIsStackedLayout } from '../hooks';
+import { useAppTheme, useFontScale, useIsStackedLayout } from '../hooks';
 import { joinLabels } from '../lib/formatters';
 import { RADIUS } from '../theme';
 import Icon from './Icon';
 import { stylePropType } from './propTypes';
 import Text from './Text';
 
+// On a narrower screen, three columns fit only without their icons.
+const MIN_ICON_WIDTH = 340;
+
 /** Labelled values side by side, for use on a GradientCard. */
 const MetricPanel = ({ metrics }) => {
   const { colors } = useAppTheme();
   const isStacked = useIsStackedLayout();
+  const isWide = useWindowDimensions().width / useFontScale() >= MIN_ICON_WIDTH;
 
   return (
     <View
@@ -32,7 +36,7 @@ const MetricPanel = ({ metrics }) => {
             {label}
           </Text>
           <View style={styles.value}>
-            <Icon name={icon} size={15} color="onGradient" style={iconStyle} />
+            {isWide && <Icon name={icon} size={15} color="onGradient" style={iconStyle} />}
             <Text variant="control" color="onGradient">
               {value}
             </Text>

@@ -23,6 +23,7 @@ export { default as LocationChip } from './LocationChip';
 export { default as LongTermIncidents } from './LongTermIncidents';
 export { default as MetricPanel } from './MetricPanel';
 export { default as MiniMap } from './MiniMap';
+export { default as MissingForecastCard } from './MissingForecastCard';
 export { default as MissingPlaceCard } from './MissingPlaceCard';
 export { default as OfflineBanner } from './OfflineBanner';
 export { default as PageLayout } from './PageLayout';

@@ -25,7 +25,7 @@ const getStatusKey = ({ query, currentHour }) => {
     return 'source.out_of_coverage.title';
   }
   if (query.data) {
-    return 'now.noCurrentWeather';
+    return 'weather.noCurrentWeather';
   }
   return query.errorCode && !query.isFetching ? 'source.loadFailed' : 'common.loading';
 };

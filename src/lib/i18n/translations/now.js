@@ -3,8 +3,6 @@ export default {
     levels: { local: 'Local', national: 'National', world: 'World' },
     showAll: 'Show all',
     weather: 'Weather',
-    noCurrentWeather: 'No current forecast',
-    noCurrentWeatherDescription: 'The saved forecast is too old to show.',
     newsTitles: { local: 'Local news', national: 'National news', international: 'World news' },
     noArticles: 'No recent articles',
     noArticlesDescription: 'GDELT has indexed nothing for this list lately.',
@@ -24,8 +22,6 @@ export default {
     levels: { local: 'Lokalt', national: 'Sverige', world: 'Världen' },
     showAll: 'Visa alla',
     weather: 'Väder',
-    noCurrentWeather: 'Ingen aktuell prognos',
-    noCurrentWeatherDescription: 'Den sparade prognosen är för gammal för att visas.',
     newsTitles: {
       local: 'Lokala nyheter',
       national: 'Riksnyheter',

@@ -1,10 +1,9 @@
 import PropTypes from 'prop-types';
 import { StyleSheet } from 'react-native';
 
-import { SourceFailure, Text, WeatherMetrics } from '../../../components';
+import { MissingForecastCard, SourceFailure, Text, WeatherMetrics } from '../../../components';
 import { getWeatherGradientName } from '../../../domain/weatherConditions';
 import { useTranslation } from '../../../hooks';
-import MissingForecastCard from '../MissingForecastCard';
 import PlaceWarnings from '../PlaceWarnings';
 import { cardPropType } from '../propTypes';
 import CardFrame from './CardFrame';
@@ -30,7 +29,9 @@ const ForecastCard = ({ card, onOpenMenu }) => {
     >
       {currentHour && <SourceFailure query={query} sourceName="weather" isOnGradient />}
       {currentHour && <CurrentConditions hour={currentHour} isDay={isDay} />}
-      {!currentHour && !isLoading && <MissingForecastCard query={query} />}
+      {!currentHour && !isLoading && (
+        <MissingForecastCard title={translate('weather.forecast')} query={query} />
+      )}
       <PlaceWarnings places={[place]} />
       {isLoading && <CardSkeleton />}
       {currentHour && <WeatherMetrics hour={currentHour} />}

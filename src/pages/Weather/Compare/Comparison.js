@@ -2,9 +2,9 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MissingForecastCard } from '../../../components';
 import { useIsStackedLayout } from '../../../hooks';
 import { SPACING } from '../../../theme';
-import MissingForecastCard from '../MissingForecastCard';
 import PlaceWarnings from '../PlaceWarnings';
 import { cardsPropType } from '../propTypes';
 import CardPicker from './CardPicker';
