@@ -15,6 +15,7 @@ import {
 import { routeItemsPropType, tripPropType } from './propTypes';
 import { useOpenRouteItem } from './useOpenRouteItem';
 
+const START_MARKER_SIZE = 22;
 const ITEM_MARKER_SIZE = 28;
 const ITEM_DOT_SIZE = 12;
 // A static map cannot be zoomed, so more icons than this would hide the route.
@@ -88,7 +89,12 @@ const RouteMap = ({ trip, items, isInteractive, coveredTopShare = 0 }) => {
           ...(hasIcons ? { size: ITEM_MARKER_SIZE } : { size: ITEM_DOT_SIZE, icon: undefined }),
         }),
       ),
-      createMarker('from', trip.from, { colorName: 'primary', label: trip.from.name }),
+      createMarker('from', trip.from, {
+        colorName: 'primary',
+        label: trip.from.name,
+        icon: 'circle',
+        size: START_MARKER_SIZE,
+      }),
       createMarker('to', trip.to, {
         colorName: 'primary',
         label: trip.to.name,

@@ -54,7 +54,7 @@ export const weatherSamplesPropType = PropTypes.arrayOf(
   PropTypes.shape({
     routeDistanceM: PropTypes.number.isRequired,
     passingTimeMs: PropTypes.number.isRequired,
-    place: placePropType.isRequired,
+    town: placePropType.isRequired,
     hour: hourPointPropType,
   }),
 );

@@ -63,10 +63,12 @@ const listTrafficReasons = (incidents) =>
       incident,
     }));
 
+export const isRecentAccident = (event, timeMs) =>
+  isTrafficAccident(event) && timeMs - Date.parse(event.occurredAt) <= POLICE_WINDOW_MS;
+
 const listPoliceReasons = (policeEvents, departAtMs) =>
   policeEvents
-    .filter((event) => !event.isInAreaOnly && isTrafficAccident(event))
-    .filter((event) => departAtMs - Date.parse(event.occurredAt) <= POLICE_WINDOW_MS)
+    .filter((event) => !event.isInAreaOnly && isRecentAccident(event, departAtMs))
     .map((event) => ({
       key: `policeAccident:${event.id}`,
       code: 'policeAccident',

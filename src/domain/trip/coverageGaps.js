@@ -8,7 +8,7 @@ import { isInSweden } from '../countries';
  *   | { code: 'estimatedRoute', share: number }} CoverageGap Something that was not checked.
  */
 
-export const RISK_SOURCES = ['traffic', 'police', 'weather', 'warnings'];
+const RISK_SOURCES = ['traffic', 'police', 'weather', 'warnings'];
 const MAX_ESTIMATED_SHARE = 0.25;
 
 const hasRiskValues = ({ hour }) =>

@@ -3,8 +3,11 @@ import { WEATHER_SAMPLE_INTERVAL_M } from './routeSampling';
 
 // Every point of the corridor is within this distance of a weather sample.
 const SEARCH_RADIUS_M = WEATHER_SAMPLE_INTERVAL_M / 2 + ROUTE_PROXIMITY_M;
+const MAX_LANDMARK_DISTANCE_M = 7000;
 // Bounds the length of the news query.
 const MAX_INTERMEDIATE_NEWS_TOWNS = 6;
+
+const comparePopulations = (first, second) => second.population - first.population;
 
 const removeDuplicates = (items, getKey) => {
   const keys = items.map(getKey);
@@ -25,13 +28,16 @@ export const findTownsPassed = async (geocode, weatherSamples, routeIndex) => {
     .sort((first, second) => first.routeDistanceM - second.routeDistanceM);
 };
 
-/** Returns the name of the place by which a position on the route is described. */
+/** Returns the largest town within 7 km along the route, which a driver is likeliest to know. */
+export const findLandmarkTown = (towns, routeDistanceM) =>
+  towns
+    .filter((town) => Math.abs(town.routeDistanceM - routeDistanceM) <= MAX_LANDMARK_DISTANCE_M)
+    .sort(comparePopulations)[0];
+
+/** Returns the name by which a position on the route is described. */
 export const findTownName = ({ towns, weatherSamples }, routeDistanceM) => {
-  const getGapM = (item) => Math.abs(item.routeDistanceM - routeDistanceM);
-  const nearest = [...towns, ...weatherSamples].reduce((best, item) =>
-    getGapM(item) < getGapM(best) ? item : best,
-  );
-  return (nearest.place ?? nearest).name;
+  const nearestSample = weatherSamples[Math.round(routeDistanceM / WEATHER_SAMPLE_INTERVAL_M)];
+  return (findLandmarkTown(towns, routeDistanceM) ?? nearestSample.town).name;
 };
 
 const getAreaName = (place) => place.municipality ?? place.name;
@@ -45,7 +51,7 @@ export const selectNewsTowns = ({ from, to, route, towns }) => {
   const sectionLengthM = route.distanceM / MAX_INTERMEDIATE_NEWS_TOWNS;
   const candidates = towns
     .filter((town) => !endpointAreas.includes(getAreaName(town)))
-    .sort((first, second) => second.population - first.population);
+    .sort(comparePopulations);
   const largestTowns = Array.from({ length: MAX_INTERMEDIATE_NEWS_TOWNS }, (_, index) =>
     candidates.find((town) => Math.floor(town.routeDistanceM / sectionLengthM) === index),
   ).filter(Boolean);

@@ -27,7 +27,7 @@ const PagedRows = ({ items, renderItem, initialCount = PAGE_SIZE }) => {
 };
 
 PagedRows.propTypes = {
-  items: PropTypes.arrayOf(PropTypes.oneOfType([PropTypes.object])).isRequired,
+  items: PropTypes.arrayOf(PropTypes.shape({})).isRequired,
   renderItem: PropTypes.func.isRequired,
   initialCount: PropTypes.number,
 };

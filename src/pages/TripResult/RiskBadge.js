@@ -19,28 +19,35 @@ const RiskBadge = ({ risk, notes }) => {
     <View accessible aria-live="polite" style={styles.badge}>
       <IconBadge icon={icon} color={color} size={42} />
       <View style={styles.texts}>
-        <Text variant="cardTitle" role="heading" color={color === 'textSecondary' ? 'text' : color}>
-          {translate(labelKey)}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text
+            style={styles.texts}
+            variant="cardTitle"
+            role="heading"
+            color={color === 'textSecondary' ? 'text' : color}
+          >
+            {translate(labelKey)}
+          </Text>
+          {!isStacked && (
+            <View style={styles.meter}>
+              {RISK_LEVELS.map((level, index) => (
+                <View
+                  key={level}
+                  style={[
+                    styles.step,
+                    { backgroundColor: colors[index <= levelIndex ? color : 'surfaceVariant'] },
+                  ]}
+                />
+              ))}
+            </View>
+          )}
+        </View>
         {[...new Set(notes)].map((note) => (
           <Text key={note} variant="caption" color="textSecondary">
             {note}
           </Text>
         ))}
       </View>
-      {!isStacked && (
-        <View style={styles.meter}>
-          {RISK_LEVELS.map((level, index) => (
-            <View
-              key={level}
-              style={[
-                styles.step,
-                { backgroundColor: colors[index <= levelIndex ? color : 'surfaceVariant'] },
-              ]}
-            />
-          ))}
-        </View>
-      )}
     </View>
   );
 };
@@ -53,6 +60,7 @@ RiskBadge.propTypes = {
 const styles = StyleSheet.create({
   badge: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingTop: 10, paddingBottom: 4 },
   texts: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   meter: { flexDirection: 'row', gap: 3 },
   step: { width: 20, height: 7, borderRadius: 4 },
 });

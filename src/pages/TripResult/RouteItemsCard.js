@@ -73,7 +73,6 @@ const RouteItemsCard = ({ groups, trafficQuery, policeQuery, isPartlyAbroad }) =
           <ItemRow
             icon="history"
             title={translate('trip.items.earlierCount', { count: earlierItems.length })}
-            description={translate('trip.items.earlierDescription')}
             trailingIcon={showsEarlierItems ? 'chevron-up' : 'chevron-down'}
             isExpanded={showsEarlierItems}
             onPress={() => setShowsEarlierItems(!showsEarlierItems)}

@@ -26,7 +26,7 @@ const TemperatureCard = ({ samples, forecastQueries }) => {
     );
     return min === max
       ? translate('trip.temperature.constant', { min })
-      : translate('trip.temperature.range', { min, max, town: sortedSamples[0].place.name });
+      : translate('trip.temperature.range', { min, max, town: sortedSamples[0].town.name });
   };
 
   return (

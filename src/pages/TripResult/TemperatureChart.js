@@ -4,7 +4,7 @@ import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sourceQueryPropType, Text } from '../../components';
 import { weatherSamplesPropType } from '../../components/trip/propTypes';
 import { useFontScale, useFormatters } from '../../hooks';
-import { SPACING, TYPOGRAPHY } from '../../theme';
+import { SPACING } from '../../theme';
 import { getBarLevels, layoutChart } from './chartLayout';
 import ChartOverview from './ChartOverview';
 import { formatPassingTime } from './describeRisk';
@@ -15,24 +15,24 @@ import { useScrollOffset } from './useScrollOffset';
 const TemperatureChart = ({ samples, forecastQueries }) => {
   const formatters = useFormatters();
   const viewportWidth = useWindowDimensions().width - 2 * (SPACING.screen + SPACING.card);
-  const fontScale = Math.min(useFontScale(), TYPOGRAPHY.control.maxFontScale);
+  const fontScale = useFontScale();
   const { offset: scrollX, handleScroll } = useScrollOffset('x');
 
   const levels = getBarLevels(samples);
   const { columnWidth, contentWidth, labelWidth, labels } = layoutChart({
-    columnCount: samples.length,
+    towns: samples.map(({ town }) => town),
     viewportWidth,
     fontScale,
   });
   const isScrollable = Math.round(contentWidth) > Math.round(viewportWidth);
 
   const renderLabel = ({ index, left, textAlign }, labelIndex) => {
-    const { place, passingTimeMs } = samples[index];
+    const { town, passingTimeMs } = samples[index];
     const marginLeft = labelIndex === 0 ? 0 : left - labels[labelIndex - 1].left - labelWidth;
     return (
       <View key={index} style={{ width: labelWidth, marginLeft }}>
         <Text variant="caption" weight="medium" numberOfLines={1} style={{ textAlign }}>
-          {place.name}
+          {town.name}
         </Text>
         <Text variant="caption" color="textSecondary" style={{ textAlign }}>
           {formatPassingTime(formatters, passingTimeMs, samples[0].passingTimeMs)}
@@ -54,10 +54,10 @@ const TemperatureChart = ({ samples, forecastQueries }) => {
       >
         <View style={styles.rows}>
           <View style={styles.row}>
-            {samples.map(({ routeDistanceM, place, passingTimeMs, hour }, index) => (
+            {samples.map(({ routeDistanceM, town, passingTimeMs, hour }, index) => (
               <TemperatureBar
                 key={routeDistanceM}
-                place={place}
+                town={town}
                 passingTimeMs={passingTimeMs}
                 hour={hour}
                 level={levels[index]}

@@ -1,6 +1,6 @@
 import { getTemperatureRange } from '../../domain/forecast';
 
-const MIN_COLUMN_WIDTH = 36;
+const MIN_COLUMN_WIDTH = 32;
 const LABEL_WIDTH = 96;
 // A difference of one degree must not fill the whole height.
 const MIN_TEMPERATURE_SPAN_C = 8;
@@ -15,23 +15,34 @@ export const getBarLevels = (samples) => {
 };
 
 /**
- * Lays out `columnCount` bars, which fill `viewportWidth` or overflow it. `labels` are the town
- * labels that fit: both ends, and the columns between whose label overlaps no other.
+ * Lays out one column per item of `towns`; they fill `viewportWidth` or overflow it. `labels` are
+ * the town labels that fit without overlap: both ends, then the largest towns, each name once.
  */
-export const layoutChart = ({ columnCount, viewportWidth, fontScale }) => {
-  const columnWidth = Math.max(MIN_COLUMN_WIDTH * fontScale, viewportWidth / columnCount);
-  const contentWidth = columnWidth * columnCount;
+export const layoutChart = ({ towns, viewportWidth, fontScale }) => {
+  const columnWidth = Math.max(MIN_COLUMN_WIDTH * fontScale, viewportWidth / towns.length);
+  const contentWidth = columnWidth * towns.length;
   const labelWidth = Math.min(LABEL_WIDTH * fontScale, contentWidth / 2);
-  const lastLeft = contentWidth - labelWidth;
+  const labels = [
+    { index: 0, left: 0, textAlign: 'left' },
+    { index: towns.length - 1, left: contentWidth - labelWidth, textAlign: 'right' },
+  ];
 
-  const labels = [{ index: 0, left: 0, textAlign: 'left' }];
-  for (let index = 1; index < columnCount - 1; index += 1) {
-    const left = (index + 0.5) * columnWidth - labelWidth / 2;
-    if (left >= labels.at(-1).left + labelWidth && left + labelWidth <= lastLeft) {
-      labels.push({ index, left, textAlign: 'center' });
-    }
-  }
-  labels.push({ index: columnCount - 1, left: lastLeft, textAlign: 'right' });
+  [...towns.keys()]
+    .slice(1, -1)
+    .sort((first, second) => towns[second].population - towns[first].population)
+    .forEach((index) => {
+      const left = (index + 0.5) * columnWidth - labelWidth / 2;
+      const isConflict = (label) =>
+        Math.abs(label.left - left) < labelWidth || towns[label.index].name === towns[index].name;
+      if (!labels.some(isConflict)) {
+        labels.push({ index, left, textAlign: 'center' });
+      }
+    });
 
-  return { columnWidth, contentWidth, labelWidth, labels };
+  return {
+    columnWidth,
+    contentWidth,
+    labelWidth,
+    labels: labels.sort((first, second) => first.index - second.index),
+  };
 };

@@ -3,7 +3,6 @@ import {
   getTrafficIncidentIcon,
   getTrafficIncidentTitle,
 } from '../../components';
-import { RISK_SOURCES } from '../../domain/trip/coverageGaps';
 import { findTownName } from '../../domain/trip/routeTowns';
 import { getDayOffset } from '../../lib/formatters';
 
@@ -19,6 +18,7 @@ const ICON_BY_WEATHER_CODE = {
   freezingRain: 'car-traction-control',
   frostAfterRain: 'car-traction-control',
 };
+const SCORED_SOURCES = ['traffic', 'police', 'weather'];
 const NAMED_PRECIPITATION_TYPES = ['snow', 'sleet', 'freezingRain'];
 
 /** Returns the clock time, after the weekday when `timeMs` is on another day than `referenceMs`. */
@@ -35,14 +35,14 @@ export const joinList = (texts, translate) =>
 const describeWarning = ({ level, title }, { translate, language }) =>
   `${translate(`warnings.levels.${level}`)}: ${title[language]}`;
 
-const describeWeather = ({ hour, place, passingTimeMs }, { translate, formatters, departAtMs }) => {
+const describeWeather = ({ hour, town, passingTimeMs }, { translate, formatters, departAtMs }) => {
   const type = NAMED_PRECIPITATION_TYPES.includes(hour.precipType) ? hour.precipType : 'other';
   return {
     type: translate(`trip.risk.precipitationTypes.${type}`),
     temperature: formatters.formatTemperature(hour.tempC),
     wind: formatters.formatWindSpeed(hour.windMs),
     precipitation: formatters.formatPrecipitation(hour.precipMmH),
-    town: place.name,
+    town: town.name,
     time: formatPassingTime(formatters, passingTimeMs, departAtMs),
   };
 };
@@ -84,9 +84,12 @@ const describeGap = ({ code, source, status, sampleCount, share }, { translate, 
 });
 
 const describeZeroScore = (coverageGaps, { translate }) => {
-  const checkedSources = RISK_SOURCES.filter(
-    (name) => name !== 'warnings' && !coverageGaps.some(({ source }) => source === name),
-  ).map((name) => translate(`trip.risk.sources.${name}`));
+  const uncheckedSources = coverageGaps.map(({ code, source }) =>
+    code === 'noForecast' ? 'weather' : source,
+  );
+  const checkedSources = SCORED_SOURCES.filter((name) => !uncheckedSources.includes(name)).map(
+    (name) => translate(`trip.risk.sources.${name}`),
+  );
   const text = translate('trip.risk.zeroScore', { sources: joinList(checkedSources, translate) });
   return checkedSources.length > 0 ? [{ key: 'zeroScore', icon: 'check', text }] : [];
 };

@@ -1,7 +1,7 @@
 import { buildRoute, DEPART_AT_MS, getRoutePoint } from '../../../../test/fixtures/trip';
 import { HOUR_MS } from '../../../lib/durations';
 import { getDistanceM } from '../../distance';
-import { getPassingTimeMs, sampleRoute } from '../routeSampling';
+import { getPassingTimeMs, sampleRoute, splitPolyline } from '../routeSampling';
 
 const listSampleKilometres = (distanceM) =>
   sampleRoute(buildRoute({ distanceM }), 20_000).map(({ routeDistanceM }) => routeDistanceM / 1000);
@@ -31,6 +31,20 @@ describe('sampleRoute', () => {
     const samples = sampleRoute(buildRoute({ points }), 20_000);
 
     expect(getDistanceM(samples[1], getRoutePoint(10, 10))).toBeLessThan(2);
+  });
+});
+
+describe('splitPolyline', () => {
+  it('gives each segment its points, and the shared point to both', () => {
+    const points = [0, 10, 25, 100].map((routeKm) => getRoutePoint(routeKm));
+    const segments = [
+      { startM: 0, endM: 30_000, kind: 'road' },
+      { startM: 30_000, endM: 120_000, kind: 'ferry' },
+    ];
+
+    const [road, ferry] = splitPolyline(buildRoute({ points, distanceM: 120_000, segments }));
+
+    expect([road.points.length, ferry.points.length]).toEqual([3, 2]);
   });
 });
 

@@ -1,5 +1,5 @@
 import { buildRoutePlan, buildTown, getRoutePoint } from '../../../../test/fixtures/trip';
-import { selectNewsTowns } from '../routeTowns';
+import { findTownName, selectNewsTowns } from '../routeTowns';
 
 const listNames = (places) => places.map(({ name }) => name);
 
@@ -14,6 +14,21 @@ describe('the towns of a route plan', () => {
     const { towns } = await buildRoutePlan({ places });
 
     expect(listNames(towns)).toEqual(['Förby', 'Senby']);
+  });
+});
+
+describe('findTownName', () => {
+  it('prefers a larger town to a nearer village', async () => {
+    const places = [
+      buildTown('Lillby', getRoutePoint(50), { population: 300 }),
+      buildTown('Storby', getRoutePoint(55)),
+    ];
+
+    expect(findTownName(await buildRoutePlan({ places }), 50_000)).toBe('Storby');
+  });
+
+  it('uses the place nearest to the weather sample when no town is beside the route', async () => {
+    expect(findTownName(await buildRoutePlan(), 50_000)).toBe('Mellanby');
   });
 });
 

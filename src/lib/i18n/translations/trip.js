@@ -141,7 +141,6 @@ export default {
       emptyTitle: 'Nothing new reported',
       emptyDescription: 'No recent traffic incidents or police events within 5 km of the route.',
       earlierCount: { one: '1 earlier police event', other: '%{count} earlier police events' },
-      earlierDescription: 'More than 24 h ago',
     },
     news: {
       title: 'News from towns you pass',
@@ -293,7 +292,6 @@ export default {
       emptyDescription:
         'Inga aktuella trafikstörningar eller polishändelser inom 5 km från rutten.',
       earlierCount: { one: '1 tidigare polishändelse', other: '%{count} tidigare polishändelser' },
-      earlierDescription: 'För mer än ett dygn sedan',
     },
     news: {
       title: 'Nyheter längs vägen',
