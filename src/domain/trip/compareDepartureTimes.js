@@ -42,11 +42,15 @@ export const listAvoidedHazards = (baseline, other) => {
 
 /**
  * Assesses `firstDepartAtMs` and the 11 whole hours after it. `best` is the earliest assessment with
- * the lowest score that has no advisory which another lacks, or null when each has one.
+ * the lowest score that has no advisory which another lacks, or null when each has one. Without
+ * any forecast, `hasForecast` is false and no departure is the best.
  */
 export const compareDepartureTimes = (plan, conditions, firstDepartAtMs) => {
   const assessments = listDepartureTimesMs(firstDepartAtMs).map((departAtMs) =>
     assessTrip(plan, conditions, departAtMs),
   );
-  return { assessments, best: findBestAssessment(assessments) };
+  const hasForecast = assessments.some(
+    ({ samples }) => countSamplesWithoutForecast(samples) < samples.length,
+  );
+  return { assessments, hasForecast, best: hasForecast ? findBestAssessment(assessments) : null };
 };

@@ -3,7 +3,8 @@ import { WEATHER_SAMPLE_INTERVAL_M } from './routeSampling';
 
 // Every point of the corridor is within this distance of a weather sample.
 const SEARCH_RADIUS_M = WEATHER_SAMPLE_INTERVAL_M / 2 + ROUTE_PROXIMITY_M;
-const MAX_LANDMARK_DISTANCE_M = 7000;
+// Every town is then a candidate for one weather sample.
+const MAX_LANDMARK_DISTANCE_M = WEATHER_SAMPLE_INTERVAL_M / 2;
 // Bounds the length of the news query.
 const MAX_INTERMEDIATE_NEWS_TOWNS = 6;
 
@@ -28,7 +29,7 @@ export const findTownsPassed = async (geocode, weatherSamples, routeIndex) => {
     .sort((first, second) => first.routeDistanceM - second.routeDistanceM);
 };
 
-/** Returns the largest town within 7 km along the route, which a driver is likeliest to know. */
+/** Returns the largest town within 10 km along the route, which a driver is likeliest to know. */
 export const findLandmarkTown = (towns, routeDistanceM) =>
   towns
     .filter((town) => Math.abs(town.routeDistanceM - routeDistanceM) <= MAX_LANDMARK_DISTANCE_M)

@@ -25,12 +25,12 @@ const DepartureComparisonCard = ({ comparison = null, departAtMs, onSelect }) =>
     );
   }
 
-  const { assessments, best } = comparison;
+  const { assessments, hasForecast, best } = comparison;
   const [first] = assessments;
 
   const describeBest = () => {
     if (!best) {
-      return translate('trip.departures.noBest');
+      return translate(hasForecast ? 'trip.departures.noBest' : 'trip.departures.noForecast');
     }
     const time = formatPassingTime(formatters, best.departAtMs, nowMs);
     if (best === first) {
@@ -84,6 +84,7 @@ const DepartureComparisonCard = ({ comparison = null, departAtMs, onSelect }) =>
 DepartureComparisonCard.propTypes = {
   comparison: PropTypes.shape({
     assessments: PropTypes.arrayOf(assessmentPropType).isRequired,
+    hasForecast: PropTypes.bool.isRequired,
     best: assessmentPropType,
   }),
   departAtMs: PropTypes.number.isRequired,

@@ -13,6 +13,7 @@ import { MIN_TARGET_SIZE, SPACING } from '../../theme';
 import { useScrollOffset } from './useScrollOffset';
 
 const MAP_HEIGHT_SHARE = 0.34;
+const MAX_MAP_HEIGHT = 320;
 const HEADER_HEIGHT = 60;
 const HEADER_FADE_DISTANCE = 40;
 
@@ -24,7 +25,10 @@ const MapLayout = ({ trip, items, children }) => {
   const goBack = useGoBack();
   const refreshControl = useRefreshControl();
   const insets = useSafeAreaInsets();
-  const visibleMapHeight = useWindowDimensions().height * MAP_HEIGHT_SHARE;
+  const visibleMapHeight = Math.min(
+    useWindowDimensions().height * MAP_HEIGHT_SHARE,
+    MAX_MAP_HEIGHT,
+  );
   const mapHeight = insets.top + visibleMapHeight;
   const { offset: scrollY, handleScroll } = useScrollOffset('y');
 

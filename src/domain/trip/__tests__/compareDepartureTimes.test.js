@@ -91,6 +91,10 @@ describe('compareDepartureTimes', () => {
     expect((await compareWith({ warnings })).best).toBeNull();
   });
 
+  it('names no departure without any forecast', async () => {
+    expect((await compareWith({ hourCount: 0 })).best).toBeNull();
+  });
+
   it('does not prefer a departure whose score is low because the forecast has ended', async () => {
     const { best } = await compareWith({ getWeather: () => ({ windMs: 20 }), hourCount: 6 });
 

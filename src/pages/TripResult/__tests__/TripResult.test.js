@@ -17,6 +17,9 @@ import { pressButton, pressControl } from '../../../../test/userActions';
 import { MINUTE_MS, SECOND_MS } from '../../../lib/durations';
 import { LIGHT_COLORS } from '../../../theme';
 
+// The 5-minute interval, plus the minimum delay with which a re-render reschedules a poll.
+const TRAFFIC_POLL_DELAY_MS = 5 * MINUTE_MS + SECOND_MS;
+
 describe('the risk badge', () => {
   it('is a green Low that lists what was checked when nothing scores', async () => {
     await planTrip();
@@ -105,7 +108,7 @@ describe('an open trip', () => {
     const app = await planTrip();
     await app.setControls({ modes: { ...CALM_MODES, traffic: buildTrafficMode(SEVERE_ACCIDENT) } });
 
-    await advanceTime(5 * MINUTE_MS);
+    await advanceTime(TRAFFIC_POLL_DELAY_MS);
     await settleApp();
 
     expect(screen.getByText('Medium risk')).toBeOnTheScreen();
@@ -115,7 +118,7 @@ describe('an open trip', () => {
     const app = await planTrip();
     await app.setControls({ modes: { ...CALM_MODES, traffic: 'error' } });
 
-    await advanceTime(5 * MINUTE_MS);
+    await advanceTime(TRAFFIC_POLL_DELAY_MS);
     await settleApp();
 
     expect(screen.getByText('Traffic could not be updated')).toBeOnTheScreen();
