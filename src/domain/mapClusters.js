@@ -1,5 +1,7 @@
 import Supercluster from 'supercluster';
 
+import { getDistanceM } from './distance';
+import { getItemPrecision } from './mapItems';
 import { getRegionForPoints } from './mapRegion';
 
 /**
@@ -23,6 +25,9 @@ const MIN_ZOOM = 1;
 const MAX_ZOOM = 14;
 // A region of this radius is at MAX_ZOOM or closer on every phone and at every latitude of Sweden.
 const MIN_EXPANSION_RADIUS_M = 300;
+// Keeps the outermost markers of an expanded cluster clear of the controls.
+const EXPANSION_PADDING_FACTOR = 1.7;
+const TOWN_CENTER_RADIUS_M = 2000;
 // Markers just outside the viewport are mounted too, so that a short pan shows no empty edge.
 const VIEWPORT_MARGIN_FACTOR = 1.2;
 
@@ -78,6 +83,14 @@ const getZoom = ({ lonDelta }, viewportWidth) => {
   return Math.min(MAX_ZOOM, Math.floor(zoom + ZOOM_TOLERANCE));
 };
 
+/** Splitting such items takes street zoom, at which the position of an area would look exact. */
+const isWithinTownCenter = (items) => {
+  const areaItem = items.find(getItemPrecision);
+  return (
+    Boolean(areaItem) && items.every((item) => getDistanceM(areaItem, item) <= TOWN_CENTER_RADIUS_M)
+  );
+};
+
 /** Builds the cluster hierarchy of `items`, which is slow, for viewport queries, which are fast. */
 export const createClusterIndex = (items) => {
   const index = new Supercluster({
@@ -105,11 +118,17 @@ export const createClusterIndex = (items) => {
     cluster.items ??
     index.getLeaves(cluster.clusterId, Infinity).flatMap(({ properties }) => properties.items);
 
-  /** Returns the region in which `cluster` splits, or null when it splits at no zoom. */
-  const getExpansionRegion = (cluster) =>
-    cluster.items || index.getClusterExpansionZoom(cluster.clusterId) > MAX_ZOOM
-      ? null
-      : getRegionForPoints(listClusterItems(cluster), MIN_EXPANSION_RADIUS_M);
+  /** Returns the region in which `cluster` splits, or null when its items belong in a list. */
+  const getExpansionRegion = (cluster) => {
+    const clusterItems = listClusterItems(cluster);
+    const canSplit =
+      !cluster.items &&
+      index.getClusterExpansionZoom(cluster.clusterId) <= MAX_ZOOM &&
+      !isWithinTownCenter(clusterItems);
+    return canSplit
+      ? getRegionForPoints(clusterItems, MIN_EXPANSION_RADIUS_M, EXPANSION_PADDING_FACTOR)
+      : null;
+  };
 
   return { findClusters, listClusterItems, getExpansionRegion };
 };

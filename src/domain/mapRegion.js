@@ -4,9 +4,6 @@ import { METRES_PER_LATITUDE_DEGREE, RADIANS_PER_DEGREE } from './distance';
 
 export const SWEDEN_REGION = { lat: 62.6, lon: 17, latDelta: 16.5, lonDelta: 17 };
 
-const DEFAULT_MIN_RADIUS_M = 1000;
-const PADDING_FACTOR = 1.35;
-
 /** Returns the region that contains the circle of `radiusM` around `point`. */
 export const getRegionAround = ({ lat, lon }, radiusM) => {
   const latDelta = (2 * radiusM) / METRES_PER_LATITUDE_DEGREE;
@@ -20,14 +17,14 @@ const getRange = (values) => {
 };
 
 /** Returns a region that contains `points`, a non-empty array, with padding on every side. */
-export const getRegionForPoints = (points, minRadiusM = DEFAULT_MIN_RADIUS_M) => {
+export const getRegionForPoints = (points, minRadiusM = 1000, paddingFactor = 1.35) => {
   const latRange = getRange(points.map(({ lat }) => lat));
   const lonRange = getRange(points.map(({ lon }) => lon));
   const minRegion = getRegionAround({ lat: latRange.center, lon: lonRange.center }, minRadiusM);
   return {
     ...minRegion,
-    latDelta: Math.max(minRegion.latDelta, latRange.span * PADDING_FACTOR),
-    lonDelta: Math.max(minRegion.lonDelta, lonRange.span * PADDING_FACTOR),
+    latDelta: Math.max(minRegion.latDelta, latRange.span * paddingFactor),
+    lonDelta: Math.max(minRegion.lonDelta, lonRange.span * paddingFactor),
   };
 };
 

@@ -23,8 +23,9 @@ const hideLayers = async (app, layers) => {
   await app.waitFor();
 };
 
-const zoomOut = async (app, levelCount) => {
-  await app.scrollDown(levelCount * WHEEL_DELTA_PER_ZOOM_LEVEL);
+/** A negative `levelCount` zooms out. */
+const zoomBy = async (app, levelCount) => {
+  await app.scrollDown(-levelCount * WHEEL_DELTA_PER_ZOOM_LEVEL);
   await app.waitFor(ANIMATION_DURATION_MS);
 };
 
@@ -48,21 +49,20 @@ const SINGLE_ITEM_LABEL = /^\D.*, /;
 
 const openItemSheet = (hiddenLayers, levelCount) => async (app) => {
   await hideLayers(app, hiddenLayers);
-  await zoomOut(app, levelCount);
+  await zoomBy(app, levelCount);
   await pressMarker(app, SINGLE_ITEM_LABEL);
 };
 
 export default [
   createScene('town'),
-  createScene('region', (app) => zoomOut(app, 2.3), withControls({ devicePlaceName: 'Strängnäs' })),
+  createScene('region', (app) => zoomBy(app, -2.3), withControls({ devicePlaceName: 'Strängnäs' })),
   createScene('country', undefined, withControls({ locationMode: 'denied' })),
-  createScene('sheet-police', openItemSheet(['news', 'traffic'], 0.5)),
-  createScene('sheet-traffic', openItemSheet(['news', 'police'], 0.5)),
-  createScene('sheet-news', openItemSheet(['police', 'traffic'], 4)),
+  createScene('sheet-police', openItemSheet(['news', 'traffic'], -0.5)),
+  createScene('sheet-traffic', openItemSheet(['news', 'police'], -0.5)),
+  createScene('sheet-news', openItemSheet(['police', 'traffic'], -4)),
   createScene('sheet-cluster', async (app) => {
     await hideLayers(app, ['traffic']);
-    await app.scrollDown(-WHEEL_DELTA_PER_ZOOM_LEVEL);
-    await app.waitFor(ANIMATION_DURATION_MS);
+    await zoomBy(app, 1.3);
     await pressMarker(app, /^\d+ /);
   }),
   createScene('sheet-filter', (app) => app.pressKey('map.filter')),

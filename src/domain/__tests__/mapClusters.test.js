@@ -11,7 +11,7 @@ const KNIVSTA = { lat: 59.73, lon: 17.79 };
 const MALMO = { lat: 55.61, lon: 13 };
 
 const buildItems = (points) =>
-  points.map((point, index) => ({ id: `item-${index}`, layer: 'police', ...point }));
+  points.map((point, index) => ({ id: `item-${index}`, layer: 'traffic', record: {}, ...point }));
 const findClusters = (points, region) =>
   createClusterIndex(buildItems(points)).findClusters(region, VIEWPORT.width);
 const sumCounts = (clusters) => clusters.reduce((sum, { count }) => sum + count, 0);
@@ -38,9 +38,9 @@ describe('findClusters', () => {
   });
 
   it.each([
-    ['police', 'police'],
+    ['traffic', 'traffic'],
     ['news', null],
-  ])('for a police item and a %s item, sets the layer to %s', (otherLayer, expectedLayer) => {
+  ])('for a traffic item and a %s item, sets the layer to %s', (otherLayer, expectedLayer) => {
     const [cluster] = findClusters([UPPSALA, { ...KNIVSTA, layer: otherLayer }], SWEDEN);
 
     expect(cluster.layer).toBe(expectedLayer);
@@ -86,6 +86,7 @@ describe('listClusterItems', () => {
 describe('getExpansionRegion', () => {
   it.each([
     ['share a position', UPPSALA],
+    ['are within 2 km of an area position', { ...UPPSALA, lat: UPPSALA.lat + 0.01, layer: 'news' }],
     ['are 10 m apart', { ...UPPSALA, lat: UPPSALA.lat + 0.0001 }],
   ])('returns null for items that %s', (_description, otherPoint) => {
     const index = createClusterIndex(buildItems([UPPSALA, otherPoint]));

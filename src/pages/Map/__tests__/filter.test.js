@@ -44,6 +44,20 @@ describe('layers', () => {
     expect(screen.getByRole('checkbox', { name: 'Traffic' })).toBeChecked();
   });
 
+  it('follow a change in Settings', async () => {
+    await renderMapTab(createIncident);
+    await pressTab('Now');
+    await pressButton('Settings');
+    await pressButton(/^Default map layers/);
+    await pressControl('checkbox', 'Traffic');
+    await pressButton('Done');
+    await pressButton('Back');
+
+    await pressTab('Map');
+
+    expect(screen.getByRole('checkbox', { name: 'Traffic' })).not.toBeChecked();
+  });
+
   it('can be turned on from the notice when all are off', async () => {
     const mapLayers = { police: false, news: false, traffic: false };
     await renderMapTab(createIncident, { seed: { settings: { mapLayers } } });

@@ -69,6 +69,14 @@ describe('notices', () => {
 });
 
 describe('offline', () => {
+  it('explains an empty list when nothing is cached', async () => {
+    await renderOverFakeProviders({ isConnected: false });
+
+    await pressButton('Show as list');
+
+    expect(screen.getByRole('heading', { name: "You're offline" })).toBeOnTheScreen();
+  });
+
   it('shows the cached markers and the banner after a restart', async () => {
     const app = await renderOverFakeProviders();
     const onlineLabels = listMarkerLabels();
