@@ -33,7 +33,9 @@ const RouteItemsCard = ({ groups, trafficQuery, policeQuery, isPartlyAbroad }) =
   const mergedQuery = mergeQueries(queries);
 
   const getPositionText = ({ routeDistanceM }) =>
-    translate('trip.items.position', { distance: formatNumber(routeDistanceM / 1000) });
+    routeDistanceM === 0
+      ? translate('trip.items.atStart')
+      : translate('trip.items.position', { distance: formatNumber(routeDistanceM / 1000) });
 
   const renderItem = ({ key, incident, event }) =>
     incident ? (

@@ -138,6 +138,7 @@ export default {
     items: {
       title: 'Along the route',
       position: 'km %{distance}',
+      atStart: 'at the start',
       inArea: 'in the area',
       emptyTitle: 'Nothing new reported',
       emptyDescription: 'No recent traffic incidents or police events within 5 km of the route.',
@@ -184,7 +185,7 @@ export default {
     },
     result: {
       distance: 'Cirka %{distance}',
-      arrival: 'framme %{time}',
+      arrival: 'framme\u00a0%{time}',
       departure: 'Avresa: %{time}',
       ferry: 'Färja %{name}',
       openMap: 'Öppna rutten på kartan',
@@ -289,6 +290,7 @@ export default {
     items: {
       title: 'Längs vägen',
       position: 'efter %{distance} km',
+      atStart: 'vid start',
       inArea: 'i området',
       emptyTitle: 'Inget nytt rapporterat',
       emptyDescription:
