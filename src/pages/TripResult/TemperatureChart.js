@@ -1,19 +1,18 @@
 import PropTypes from 'prop-types';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { sourceQueryPropType, Text } from '../../components';
+import { sourceQueryPropType } from '../../components';
 import { weatherSamplesPropType } from '../../components/trip/propTypes';
-import { useFontScale, useFormatters } from '../../hooks';
+import { useFontScale } from '../../hooks';
 import { SPACING } from '../../theme';
 import { getBarLevels, layoutChart } from './chartLayout';
 import ChartOverview from './ChartOverview';
-import { formatPassingTime } from './describeRisk';
 import TemperatureBar from './TemperatureBar';
+import TownLabel from './TownLabel';
 import { useScrollOffset } from './useScrollOffset';
 
 /** The bars with their towns and passing times. They scroll when they do not fit the card. */
 const TemperatureChart = ({ samples, forecastQueries }) => {
-  const formatters = useFormatters();
   const viewportWidth = useWindowDimensions().width - 2 * (SPACING.screen + SPACING.card);
   const fontScale = useFontScale();
   const { offset: scrollX, handleScroll } = useScrollOffset('x');
@@ -30,14 +29,15 @@ const TemperatureChart = ({ samples, forecastQueries }) => {
     const { town, passingTimeMs } = samples[index];
     const marginLeft = labelIndex === 0 ? 0 : left - labels[labelIndex - 1].left - labelWidth;
     return (
-      <View key={index} style={{ width: labelWidth, marginLeft }}>
-        <Text variant="caption" weight="medium" numberOfLines={1} style={{ textAlign }}>
-          {town.name}
-        </Text>
-        <Text variant="caption" color="textSecondary" style={{ textAlign }}>
-          {formatPassingTime(formatters, passingTimeMs, samples[0].passingTimeMs)}
-        </Text>
-      </View>
+      <TownLabel
+        key={index}
+        name={town.name}
+        passingTimeMs={passingTimeMs}
+        departAtMs={samples[0].passingTimeMs}
+        width={labelWidth}
+        marginLeft={marginLeft}
+        textAlign={textAlign}
+      />
     );
   };
 

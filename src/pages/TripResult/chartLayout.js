@@ -2,15 +2,22 @@ import { getTemperatureRange } from '../../domain/forecast';
 
 const MIN_COLUMN_WIDTH = 32;
 const LABEL_WIDTH = 96;
+// The scale ends on multiples of this, so most arriving forecasts resize no other bar.
+const SCALE_STEP_C = 5;
 // A difference of one degree must not fill the whole height.
-const MIN_TEMPERATURE_SPAN_C = 8;
+const MIN_SCALE_SPAN_C = 10;
 
-/** Returns the height of each sample's bar from 0 (the coldest) to 1, or null without a forecast. */
+/** Returns the height of each sample's bar from 0 (coldest) to 1, or null without a forecast. */
 export const getBarLevels = (samples) => {
   const temperatures = samples.map(({ hour }) => hour?.tempC ?? null);
   const range = getTemperatureRange(temperatures);
-  const spanC = range && Math.max(range.maxTempC - range.minTempC, MIN_TEMPERATURE_SPAN_C);
-  const middleC = range && (range.maxTempC + range.minTempC) / 2;
+  if (!range) {
+    return temperatures;
+  }
+  const minC = Math.floor(range.minTempC / SCALE_STEP_C) * SCALE_STEP_C;
+  const maxC = Math.ceil(range.maxTempC / SCALE_STEP_C) * SCALE_STEP_C;
+  const spanC = Math.max(maxC - minC, MIN_SCALE_SPAN_C);
+  const middleC = (minC + maxC) / 2;
   return temperatures.map((tempC) => (tempC === null ? null : 0.5 + (tempC - middleC) / spanC));
 };
 

@@ -32,6 +32,10 @@ describe('getBarLevels', () => {
   });
 
   it('does not exaggerate a small difference', () => {
-    expect(getLevels([1, 3])).toEqual([0.375, 0.625]);
+    expect(getLevels([0, 2.5])).toEqual([0.25, 0.5]);
+  });
+
+  it('keeps the other levels when a slightly colder forecast arrives', () => {
+    expect(getLevels([3, -11, -12]).slice(0, 2)).toEqual(getLevels([3, -11]));
   });
 });
