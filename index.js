@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import App from './src/App';
 import { createHttpClient } from './src/lib/httpClient';
 import {
+  appearance,
   appState,
   connectivity,
   createFileSystem,
@@ -22,6 +23,7 @@ const services = {
   location,
   connectivity,
   appState,
+  appearance,
   linking,
   appVersion: config.appVersion,
 };

@@ -3,6 +3,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import App from '../src/App';
 import {
+  appearance,
   appState,
   createFileSystem,
   createNativeComponents,
@@ -17,6 +18,7 @@ const { services, controls } = createFakeServices({
   // A directory of its own keeps demo data out of a live build's cache on the same phone.
   fileSystem: createFileSystem('utkik-demo'),
   appState,
+  appearance,
   linking,
   latencyMs: 150,
 });

@@ -58,6 +58,7 @@ App.propTypes = {
     location: servicePropType,
     connectivity: servicePropType,
     appState: servicePropType,
+    appearance: servicePropType,
     linking: servicePropType,
     appVersion: PropTypes.string.isRequired,
   }).isRequired,

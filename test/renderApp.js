@@ -60,6 +60,7 @@ export const renderApp = async ({
   jest.useFakeTimers({ now: new Date(time) });
   const requests = [];
   const { appState, notifyListeners } = createFakeAppState();
+  const appearance = { setTheme: jest.fn() };
   const linking = { openUrl: jest.fn(), openSettings: jest.fn(), shareLink: jest.fn() };
   const components = {
     MapView: TestMapView,
@@ -72,6 +73,7 @@ export const renderApp = async ({
     createFakeServices({
       fileSystem: createFakeFileSystem(files),
       appState,
+      appearance,
       linking,
       config,
       latencyMs,
@@ -95,6 +97,7 @@ export const renderApp = async ({
 
   return {
     files,
+    appearance,
     linking,
     requests,
     getRequests: (sourceName) => requests.filter((request) => request.sourceName === sourceName),

@@ -39,6 +39,7 @@ export const FAKE_SOURCE_CONFIG = {
 export const createFakeServices = ({
   fileSystem,
   appState,
+  appearance,
   linking,
   initialControls,
   config,
@@ -73,6 +74,7 @@ export const createFakeServices = ({
     },
     fileSystem,
     appState,
+    appearance,
     linking: withFailureModes(linking, () => getMode('linking')),
     location: createFakeLocation(controls, gazetteer),
     connectivity: {

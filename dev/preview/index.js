@@ -23,6 +23,7 @@ const fileSystem = createFakeFileSystem();
 const { services, controls } = createFakeServices({
   fileSystem,
   appState,
+  appearance: { setTheme: () => {} },
   linking,
   ...serviceOptions,
 });

@@ -6,7 +6,7 @@ import PropTypes from 'prop-types';
 import { useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { LocalizationContext, useSetting } from '../hooks';
+import { LocalizationContext, useServices, useSetting } from '../hooks';
 import { createLocalization, resolveLanguage } from '../lib/i18n';
 import { createAppTheme } from '../theme';
 import { typographyPropType } from './propTypes';
@@ -21,6 +21,11 @@ const AppearanceProvider = ({ typography, children }) => {
   const deviceLanguages = useLocales().map((locale) => locale.languageCode);
   const language = resolveLanguage(useSetting('language'), deviceLanguages);
   const localization = useMemo(() => createLocalization(language), [language]);
+
+  const { appearance } = useServices();
+  useEffect(() => {
+    appearance.setTheme(themeSetting);
+  }, [appearance, themeSetting]);
 
   // The root view is visible during screen transitions and behind the keyboard.
   const { background } = theme[`${mode}Colors`];

@@ -1,3 +1,4 @@
+export { appearance } from './appearance';
 export { appState } from './appState';
 export { readConfig } from './config';
 export { connectivity } from './connectivity';
