@@ -1,24 +1,17 @@
 import PropTypes from 'prop-types';
-import { Children, useImperativeHandle, useRef } from 'react';
+import { Children, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { stylePropType } from '../../src/components';
 
 /** A paging ScrollView with the part of react-native-pager-view's interface that the app uses. */
-const FakePagerView = ({ ref, initialPage, onPageSelected, style, children }) => {
+const FakePagerView = ({ initialPage, onPageSelected, style, children }) => {
   const { width } = useWindowDimensions();
   const scrollViewRef = useRef(null);
   const positionRef = useRef(initialPage);
 
   const scrollToPosition = () =>
     scrollViewRef.current.scrollTo({ x: positionRef.current * width, animated: false });
-
-  useImperativeHandle(ref, () => ({
-    setPageWithoutAnimation: (position) => {
-      positionRef.current = position;
-      scrollToPosition();
-    },
-  }));
 
   const handleScroll = ({ nativeEvent }) => {
     const position = Math.round(nativeEvent.contentOffset.x / width);
@@ -48,7 +41,6 @@ const FakePagerView = ({ ref, initialPage, onPageSelected, style, children }) =>
 };
 
 FakePagerView.propTypes = {
-  ref: PropTypes.shape({}).isRequired,
   initialPage: PropTypes.number.isRequired,
   onPageSelected: PropTypes.func.isRequired,
   style: stylePropType.isRequired,

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button, Dialog, ItemRow, RowList } from '../../components';
 import { useActions, useRunEdit, useTranslation } from '../../hooks';
 import { showToast } from '../../lib/showToast';
-import { selectCardAt, selectionPropType } from './cardSelection';
+import { jumpToCard, selectionPropType } from './cardSelection';
 import { cardPropType, cardsPropType } from './propTypes';
 import RenameForm from './RenameForm';
 
@@ -29,12 +29,12 @@ const CardMenu = ({ card, cards, selection, onClose }) => {
       await actions.renameWeatherPlace(cardId, card.customName);
     }
     await actions.moveWeatherPlace(cardId, index - (cards.length - 1));
-    selection.replace({ cardId });
+    jumpToCard(selection, cardId);
   };
 
   const deletePlace = async () => {
     onClose();
-    selectCardAt(selection, cards, index - 1);
+    jumpToCard(selection, cards[index - 1].id);
     if (await runEdit(() => actions.deleteWeatherPlace(card.id))) {
       showToast(translate('weather.deleted', { name: card.name }), {
         action: { label: translate('weather.undo'), onPress: () => runEdit(restorePlace) },

@@ -6,7 +6,7 @@ import { POSITION_CARD_ID } from './useWeatherCards';
 
 // The selection is a store and not React state, so that a page turn re-renders only the pages that
 // it changes. The pager would otherwise render a wrapper for each of up to 21 pages.
-export const createCardSelection = () => new Store({ cardId: POSITION_CARD_ID });
+export const createCardSelection = () => new Store({ cardId: POSITION_CARD_ID, jumpCount: 0 });
 
 export const selectionPropType = PropTypes.instanceOf(Store);
 
@@ -23,12 +23,18 @@ export const useSelectionValue = (selection, cards, selectValue = (index) => ind
     () => selectValue(getSelectedIndex(selection, cards)),
   );
 
-/** Selects the card at `index`, if there is one. */
-export const selectCardAt = (selection, cards, index) => {
-  if (cards[index]) {
-    selection.replace({ cardId: cards[index].id });
+/** Records the card that the pager already shows. */
+export const setSwipedCard = (selection, cardId) =>
+  selection.replace({ ...selection.getRawState(), cardId });
+
+/** Selects a card and increments `jumpCount`, which makes the pager show it. */
+export const jumpToCard = (selection, cardId) =>
+  selection.replace({ cardId, jumpCount: selection.getRawState().jumpCount + 1 });
+
+/** Selects the card `offset` pages from the selected one, if there is one. */
+export const moveSelection = (selection, cards, offset) => {
+  const card = cards[getSelectedIndex(selection, cards) + offset];
+  if (card) {
+    jumpToCard(selection, card.id);
   }
 };
-
-export const moveSelection = (selection, cards, offset) =>
-  selectCardAt(selection, cards, getSelectedIndex(selection, cards) + offset);

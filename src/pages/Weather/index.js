@@ -7,7 +7,7 @@ import { Chip, createRoutePropType, IconButton, PageLayout, TabHeader } from '..
 import { MAX_WEATHER_PLACES } from '../../domain/places';
 import { useFontScale, useTranslation, useWeatherPlaces } from '../../hooks';
 import { showToast } from '../../lib/showToast';
-import { createCardSelection } from './cardSelection';
+import { createCardSelection, jumpToCard } from './cardSelection';
 import Compare from './Compare';
 import Deck from './Deck';
 import { useWeatherCards } from './useWeatherCards';
@@ -28,7 +28,7 @@ const WeatherPage = ({ route }) => {
   // Each navigation creates a new params object, so the same card can be requested twice.
   useEffect(() => {
     if (route.params?.cardId) {
-      selection.replace({ cardId: route.params.cardId });
+      jumpToCard(selection, route.params.cardId);
     }
   }, [route.params, selection]);
 

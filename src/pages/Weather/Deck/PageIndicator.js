@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../hooks';
 import { moveSelection, selectionPropType, useSelectionValue } from '../cardSelection';
 import { cardsPropType } from '../propTypes';
-import PageDot from './PageDot';
 import { POSITION_CARD_ID } from '../useWeatherCards';
+import PageDot from './PageDot';
 
 const OFFSET_BY_ACTION = { increment: 1, decrement: -1 };
 const ACCESSIBILITY_ACTIONS = Object.keys(OFFSET_BY_ACTION).map((name) => ({ name }));

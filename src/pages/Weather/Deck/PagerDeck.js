@@ -1,31 +1,23 @@
-import { useEffect, useRef } from 'react';
+import { useStoreState } from 'pullstate';
 import { StyleSheet } from 'react-native';
 
 import { useNativeComponents } from '../../../hooks';
-import { getSelectedIndex } from '../cardSelection';
+import { getSelectedIndex, setSwipedCard } from '../cardSelection';
 import { deckViewPropTypes } from './deckViewPropTypes';
 
 const PagerDeck = ({ cards, selection, children }) => {
   const { PagerView } = useNativeComponents();
-  const pagerRef = useRef(null);
+  const jumpCount = useStoreState(selection, (state) => state.jumpCount);
 
-  useEffect(() => {
-    // After a swipe the pager is already on its way to the page; a command would cut that short.
-    const showSelectedPage = ({ isFromPager }) =>
-      isFromPager || pagerRef.current.setPageWithoutAnimation(getSelectedIndex(selection, cards));
-    return selection.subscribe((state) => state, showSelectedPage);
-  }, [cards, selection]);
-
+  // The pager remounts at `initialPage` after an edit, because the native views keep their index
+  // when pages move. It also remounts for a jump: Android runs a `setPage` command before the mount
+  // of the same frame, and ignores it while the pager has no pages.
   return (
     <PagerView
-      // The native pagers keep their position, not their page, when pages are added or moved.
-      key={cards.map(({ id }) => id).join()}
-      ref={pagerRef}
+      key={[jumpCount, ...cards.map(({ id }) => id)].join()}
       initialPage={getSelectedIndex(selection, cards)}
       overdrag
-      onPageSelected={({ nativeEvent }) =>
-        selection.replace({ cardId: cards[nativeEvent.position].id, isFromPager: true })
-      }
+      onPageSelected={({ nativeEvent }) => setSwipedCard(selection, cards[nativeEvent.position].id)}
       style={styles.pager}
     >
       {children}
