@@ -108,6 +108,15 @@ describe('the scope', () => {
     expect(screen.getByRole('tab', { name: 'International' })).toBeSelected();
   });
 
+  it('becomes Local when another place is chosen', async () => {
+    await openNews();
+    await pressTab('National');
+
+    await changePlace('Malmö');
+
+    expect(screen.getByRole('tab', { name: 'Local' })).toBeSelected();
+  });
+
   it('stays selected after a visit to another tab', async () => {
     await openNews();
     await pressTab('International');
