@@ -2,7 +2,7 @@ export default {
   en: {
     title: 'No account, no ads, no tracking',
     summary:
-      'Your places, trips and settings are stored on this phone (and in an iPhone’s backup). Utkik has no server and collects nothing: it asks each provider directly.',
+      'Your places, trips and settings are stored on this phone (on an iPhone, also in its backup). Utkik has no server and collects nothing: it asks each provider directly.',
     emergencyTitle: 'In an emergency, call 112',
     emergencyDescription:
       'Utkik does not show public emergency alerts (VMA), and its reports can be late or incomplete.',
@@ -21,7 +21,7 @@ export default {
       traffic: {
         title: 'Trafikverket',
         description:
-          'Coordinates rounded to about 1 km: your position or chosen place, and points along a trip.',
+          'Coordinates rounded to about 1 km: your position or chosen place, and points along a trip. Also the app’s key, which is the same for everyone.',
       },
       news: {
         title: 'GDELT',
@@ -65,10 +65,10 @@ export default {
   sv: {
     title: 'Inget konto, ingen reklam, ingen spårning',
     summary:
-      'Dina platser, resor och inställningar sparas i den här telefonen (och i säkerhetskopian av en iPhone). Utkik har ingen server och samlar inte in något, utan frågar varje källa direkt.',
+      'Dina platser, resor och inställningar sparas i den här telefonen (på iPhone även i säkerhetskopian). Utkik har ingen server och samlar inte in något, utan frågar varje källa direkt.',
     emergencyTitle: 'Ring 112 i en nödsituation',
     emergencyDescription:
-      'Utkik visar inte viktigt meddelande till allmänheten (VMA), och rapporterna kan vara sena eller ofullständiga.',
+      'Utkik visar inga VMA (viktigt meddelande till allmänheten), och rapporterna kan vara sena eller ofullständiga.',
     recipientsTitle: 'Det här får varje källa veta',
     recipients: {
       weather: {
@@ -84,7 +84,7 @@ export default {
       traffic: {
         title: 'Trafikverket',
         description:
-          'Koordinater avrundade till cirka 1 km: din position eller valda plats och punkter längs en resa.',
+          'Koordinater avrundade till cirka 1 km: din position eller valda plats och punkter längs en resa. Dessutom appens nyckel, som är densamma för alla.',
       },
       news: {
         title: 'GDELT',
