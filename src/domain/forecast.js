@@ -58,6 +58,15 @@ export const selectNextHours = (hours, nowMs, hourCount) => {
   });
 };
 
+/** Returns the total of the `hourCount` hours after the current entry; null if a part is missing. */
+export const getPrecipitationTotalMm = (hours, nowMs, hourCount) => {
+  const intervals = selectNextHours(hours, nowMs, hourCount)
+    .slice(1)
+    .filter(({ precipMm }) => precipMm !== null);
+  const sumField = (name) => intervals.reduce((sum, hour) => sum + hour[name], 0);
+  return sumField('intervalHours') === hourCount ? sumField('precipMm') : null;
+};
+
 /** Returns `{ minTempC, maxTempC }` of `temperatures` without its nulls, or null if none remain. */
 export const getTemperatureRange = (temperatures) => {
   const values = temperatures.filter((tempC) => tempC !== null);

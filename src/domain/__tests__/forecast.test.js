@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../lib/durations';
 import {
   findCurrentHour,
   findNearestHour,
+  getPrecipitationTotalMm,
   getTemperatureRange,
   selectNextHours,
 } from '../forecast';
@@ -71,5 +72,20 @@ describe('getTemperatureRange', () => {
 
   it('returns null when every temperature is missing', () => {
     expect(getTemperatureRange([null])).toBeNull();
+  });
+});
+
+describe('getPrecipitationTotalMm', () => {
+  it.each([
+    ['excludes the interval that ends with the current entry', [9, 1, 2, 9], 3],
+    ['returns null when an amount is missing', [0, 1, null], null],
+    ['returns null when the forecast ends early', [0, 1], null],
+  ])('%s', (_, amountsMm, expectedMm) => {
+    const hours = buildHourPoints(
+      START_MS,
+      amountsMm.map((precipMm) => ({ precipMm })),
+    );
+
+    expect(getPrecipitationTotalMm(hours, START_MS, 2)).toBe(expectedMm);
   });
 });

@@ -20,6 +20,7 @@ const placeWeatherPropType = PropTypes.shape({
   query: sourceQueryPropType.isRequired,
   hours: hoursPropType.isRequired,
   currentHour: hourPointPropType,
+  precipTotalMm: PropTypes.number,
   nowMs: PropTypes.number.isRequired,
   isDay: PropTypes.bool.isRequired,
 });

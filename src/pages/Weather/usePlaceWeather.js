@@ -1,7 +1,10 @@
-import { findCurrentHour } from '../../domain/forecast';
+import { findCurrentHour, getPrecipitationTotalMm } from '../../domain/forecast';
 import { isDaylight } from '../../domain/sun';
 import { useClockValue, useForecast } from '../../hooks';
 import { MINUTE_MS } from '../../lib/durations';
+
+/** The span of the hourly strip, the comparison chart and `precipTotalMm`. */
+export const HOUR_COUNT = 24;
 
 const HALF_HOUR_MS = 30 * MINUTE_MS;
 
@@ -15,5 +18,7 @@ export const usePlaceWeather = (place) => {
   const nowMs = useClockValue(getHalfHourMidpointMs);
   const isDay = useClockValue((clockMs) => isDaylight(place, clockMs));
   const hours = query.data?.hours ?? [];
-  return { query, hours, nowMs, isDay, currentHour: findCurrentHour(hours, nowMs) };
+  const currentHour = findCurrentHour(hours, nowMs);
+  const precipTotalMm = getPrecipitationTotalMm(hours, nowMs, HOUR_COUNT);
+  return { query, hours, nowMs, isDay, currentHour, precipTotalMm };
 };

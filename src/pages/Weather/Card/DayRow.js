@@ -15,7 +15,7 @@ import {
 import { joinLabels } from '../../../lib/formatters';
 import { getTemperatureColor } from '../../../theme';
 import ConditionIcon from '../ConditionIcon';
-import { formatPrecipitationAmount } from './formatPrecipitationAmount';
+import { formatPrecipitationAmount } from '../formatPrecipitationAmount';
 
 const COLUMN_WIDTHS = { weekday: 46, condition: 50, temperature: 38 };
 const BAR_HEIGHT = 6;

@@ -7,7 +7,7 @@ import { getConditionKey } from '../../../domain/weatherConditions';
 import { useAppTheme, useClockValue, useFormatters, useTranslation } from '../../../hooks';
 import { joinLabels } from '../../../lib/formatters';
 import ConditionIcon from '../ConditionIcon';
-import { formatPrecipitationAmount } from './formatPrecipitationAmount';
+import { formatPrecipitationAmount } from '../formatPrecipitationAmount';
 
 /** The band at the bottom of the columns through which HourlyStrip draws the temperature curve. */
 export const CURVE_AREA = { height: 44, inset: 5, marginBottom: 6 };

@@ -12,9 +12,9 @@ import { joinDetails } from '../../../lib/formatters';
 import { RADIUS } from '../../../theme';
 import { createCurvePath } from '../createCurvePath';
 import { hoursPropType } from '../propTypes';
+import { HOUR_COUNT } from '../usePlaceWeather';
 import HourColumn, { CURVE_AREA } from './HourColumn';
 
-const HOUR_COUNT = 24;
 const COLUMN_WIDTH = 50;
 // A smaller range is not stretched to the full height, so that steady weather looks steady.
 const MIN_CURVE_RANGE_C = 5;

@@ -7,12 +7,12 @@ import { useIsStackedLayout } from '../../../hooks';
 import { SPACING } from '../../../theme';
 import PlaceWarnings from '../PlaceWarnings';
 import { cardsPropType } from '../propTypes';
+import { usePlaceWeather } from '../usePlaceWeather';
+import { POSITION_CARD_ID } from '../useWeatherCards';
 import CardPicker from './CardPicker';
 import ComparisonChart from './ComparisonChart';
 import ComparisonTable from './ComparisonTable';
 import ComparisonTile from './ComparisonTile';
-import { usePlaceWeather } from '../usePlaceWeather';
-import { POSITION_CARD_ID } from '../useWeatherCards';
 
 /** Returns the cards of `cardIds`. A missing first is the first card; a missing second, the next. */
 const findPair = (cards, [firstId, secondId]) => {

@@ -10,9 +10,9 @@ import { joinLabels } from '../../../lib/formatters';
 import { FONT_FAMILIES, SPACING } from '../../../theme';
 import { createCurvePath } from '../createCurvePath';
 import { sidePropType } from '../propTypes';
+import { HOUR_COUNT } from '../usePlaceWeather';
 import { getAxisTicks } from './getAxisTicks';
 
-const HOUR_COUNT = 24;
 const HOUR_TICKS = [0, 6, 12, 18, 24];
 const PLOT_HEIGHT = 110;
 const LABEL_FONT_SIZE = 12;

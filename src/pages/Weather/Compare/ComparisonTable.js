@@ -5,6 +5,7 @@ import { Card, RowList, Text } from '../../../components';
 import { getFeelsLikeC } from '../../../domain/feelsLike';
 import { useFormatters, useIsStackedLayout, useTranslation } from '../../../hooks';
 import { joinLabels } from '../../../lib/formatters';
+import { formatPrecipitationAmount } from '../formatPrecipitationAmount';
 import { sidePropType } from '../propTypes';
 
 const FORMAT_BY_LABEL_KEY = {
@@ -13,6 +14,8 @@ const FORMAT_BY_LABEL_KEY = {
   'weather.gusts': (hour, { formatWindSpeed }) => formatWindSpeed(hour.gustMs),
   'common.humidity': (hour, { formatPercent }) => formatPercent(hour.humidityPct),
   'common.precipitation': (hour, { formatPrecipitation }) => formatPrecipitation(hour.precipMmH),
+  'weather.precipitationTotal': (hour, { formatNumber }, precipTotalMm) =>
+    formatPrecipitationAmount(precipTotalMm, formatNumber) ?? '0 mm',
 };
 
 const ComparisonTable = ({ sides }) => {
@@ -22,8 +25,8 @@ const ComparisonTable = ({ sides }) => {
 
   const renderRow = ([labelKey, formatValue]) => {
     const label = translate(labelKey);
-    const values = sides.map(({ weather: { currentHour } }) =>
-      currentHour ? formatValue(currentHour, formatters) : '–',
+    const values = sides.map(({ weather: { currentHour, precipTotalMm } }) =>
+      currentHour ? formatValue(currentHour, formatters, precipTotalMm) : '–',
     );
     const namedValues = sides.map(({ name }, index) => `${name}: ${values[index]}`);
     const renderValue = (value) => (

@@ -20,6 +20,8 @@ import {
 import { SPACING } from '../../../theme';
 import ConditionIcon from '../ConditionIcon';
 import { sidePropType } from '../propTypes';
+import { useWarningText } from '../useWarningText';
+import WarningLabel from '../WarningLabel';
 
 const ICON_SIZE = 40;
 // On a narrower screen, "−20°" in the large type is wider than a tile.
@@ -32,6 +34,7 @@ const ComparisonTile = ({ side, onPress }) => {
   const isStacked = useIsStackedLayout();
   const hasLargeType = useWindowDimensions().width / useFontScale() >= MIN_LARGE_TYPE_WIDTH;
   const { query, currentHour, isDay } = side.weather;
+  const warningText = useWarningText(side.card.place);
   const symbol = currentHour?.symbol;
 
   return (
@@ -67,6 +70,7 @@ const ComparisonTile = ({ side, onPress }) => {
           {currentHour ? translate(`conditions.symbols.${getConditionKey(symbol)}`) : ' '}
         </Text>
         <UpdatedAtLabel query={query} color="onGradientSecondary" />
+        {warningText && <WarningLabel text={warningText} />}
       </View>
       {currentHour && <SourceFailure query={query} sourceName="weather" isOnGradient />}
     </GradientCard>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildSmhiForecast } from '../../../../test/fixtures/weather';
+import { buildSmhiForecast, buildSmhiWarning } from '../../../../test/fixtures/weather';
 import { pressButton, pressControl, selectPlace } from '../../../../test/userActions';
 import { renderWeatherTab, swipeToPage } from '../../../../test/weatherActions';
 
@@ -18,7 +18,13 @@ const renderDifferentForecasts = async () => {
   const app = await renderWeatherTab([], {
     modes: buildModes({ air_temperature: -2, relative_humidity: 88 }),
   });
-  await app.setControls({ modes: buildModes({ air_temperature: -17, relative_humidity: 79 }) });
+  await app.setControls({
+    modes: buildModes({
+      air_temperature: -17,
+      relative_humidity: 79,
+      precipitation_amount_median: 0.5,
+    }),
+  });
   await toggleCompare();
   await pressButton('Add a place to compare');
   await selectPlace('Kiruna');
@@ -61,6 +67,20 @@ it('shows the values of both places', async () => {
   await renderDifferentForecasts();
 
   expect(screen.getByLabelText('Humidity, Kiruna: 79%, Göteborg: 88%')).toBeOnTheScreen();
+});
+
+it('shows the precipitation totals of the next 24 hours', async () => {
+  await renderDifferentForecasts();
+
+  expect(screen.getByLabelText('Total in 24 h, Kiruna: 12 mm, Göteborg: 0 mm')).toBeOnTheScreen();
+});
+
+it('marks only the side that a warning affects', async () => {
+  await renderWeatherTab(['Åre'], { modes: { warnings: { body: [buildSmhiWarning()] } } });
+
+  await toggleCompare();
+
+  expect(screen.getAllByText('Yellow warning')).toHaveLength(1);
 });
 
 it('describes the chart for a screen reader', async () => {

@@ -10,14 +10,21 @@ const openList = async (modes = {}) => {
   return app;
 };
 
-it('shows the temperature, the conditions and the warning of a place', async () => {
+it('shows the conditions, the precipitation total and the warning of a place', async () => {
   await openList({
-    weather: { body: buildSmhiForecast('2027-01-11T09:00:00Z', { symbol_code: 26 }) },
+    weather: {
+      body: buildSmhiForecast('2027-01-11T09:00:00Z', {
+        symbol_code: 26,
+        precipitation_amount_median: 0.5,
+      }),
+    },
     warnings: { body: [buildSmhiWarning()] },
   });
 
   expect(
-    screen.getByRole('button', { name: 'Åre, Jämtland, 5°, Snow, Yellow warning' }),
+    screen.getByRole('button', {
+      name: 'Åre, Jämtland, 5°, Snow, 3 m/s SW, 12 mm in 24 h, Yellow warning',
+    }),
   ).toBeOnTheScreen();
 });
 
