@@ -1,3 +1,5 @@
+import { LONG_HOME_PLACE_SCENARIO } from '../longPlaceName.mjs';
+
 const openNews = (app) => app.pressKey('tabs.News');
 
 const buildScene = (name, { controls, config, run } = {}) => ({
@@ -15,6 +17,7 @@ export default [
   buildScene('national', { run: (app) => app.pressKey('news.scopes.national') }),
   buildScene('international', { run: (app) => app.pressKey('news.scopes.international') }),
   buildScene('abroad', { controls: { devicePlaceName: 'Santa Cruz de Tenerife' } }),
+  { ...buildScene('long-name'), scenario: LONG_HOME_PLACE_SCENARIO },
   buildScene('waiting', { controls: { modes: { news: 'hang' } } }),
   buildScene('empty', { controls: { devicePlaceName: 'Dorotea' } }),
   buildScene('no-place', { controls: { locationMode: 'denied' } }),

@@ -1,3 +1,5 @@
+import { LONG_HOME_PLACE_SCENARIO } from '../longPlaceName.mjs';
+
 const buildScene = (name, run, seed = { homePlaceName: 'Göteborg' }) => ({
   name: `settings-${name}`,
   scenario: { seed },
@@ -21,6 +23,7 @@ export default [
       tickers: ['^OMX', 'BTC-USD'],
     },
   }),
+  { ...buildScene('long-name'), scenario: LONG_HOME_PLACE_SCENARIO },
   buildScene('language', pressRow('language')),
   buildScene('motion', pressRow('forceReducedMotion')),
   buildScene('layers', pressRow('mapLayers')),
@@ -31,5 +34,9 @@ export default [
   buildScene('sources-end', async (app) => {
     await pressRow('sources')(app);
     await app.scrollDown(9000);
+  }),
+  buildScene('licence', async (app) => {
+    await pressRow('sources')(app);
+    await app.pressLabel(/^MIT License/);
   }),
 ];

@@ -1,10 +1,12 @@
+import { LONG_PLACE_NAME } from '../longPlaceName.mjs';
+
 const PLACE_NAMES = ['Kiruna', 'Åre', 'Stockholm', 'Malmö'];
 const TWENTY_PLACE_NAMES = [
   ...PLACE_NAMES,
   ...'Oslo Umeå Luleå Visby Lund Falun Gävle Kalmar'.split(' '),
   ...'Borås Örebro Uppsala Karlstad Mora Ystad Växjö Piteå'.split(' '),
 ];
-const LONG_NAME = 'Mormors och morfars sommarstuga vid norra Torneträsks strand';
+const RESORT_NAMES = ['Åre', 'Sälen', 'Vemdalen', 'Hemavan', 'Riksgränsen'];
 
 const openCard = async (app, name) => {
   await app.pressKey('weather.allPlaces');
@@ -23,7 +25,7 @@ const typeName = async (app, name) => {
 };
 
 const renameCard = async (app) => {
-  await typeName(app, LONG_NAME);
+  await typeName(app, LONG_PLACE_NAME);
   await app.pressKey('common.save');
 };
 
@@ -71,8 +73,7 @@ export default [
   defineScene('end', { run: (app) => app.scrollDown(3000) }),
   defineScene('warning', { run: (app) => openCard(app, 'Åre') }),
   defineScene('long-name', { run: renameCard }),
-
-  defineScene('rename-too-long', { run: (app) => typeName(app, `${LONG_NAME}!`) }),
+  defineScene('rename-too-long', { run: (app) => typeName(app, `${LONG_PLACE_NAME}!`) }),
   defineScene('deleted', {
     run: async (app) => {
       await openMenu(app);
@@ -111,6 +112,10 @@ export default [
       await app.pressKey('weather.allPlaces');
     },
   }),
+  defineScene('list-resorts', {
+    seed: { weatherPlaceNames: RESORT_NAMES },
+    run: (app) => app.pressKey('weather.allPlaces'),
+  }),
   defineScene('reorder', {
     run: async (app) => {
       await openMenu(app);
@@ -118,6 +123,13 @@ export default [
     },
   }),
   defineScene('compare', { run: openCompare }),
+  defineScene('compare-resorts', {
+    seed: { weatherPlaceNames: RESORT_NAMES },
+    run: async (app) => {
+      await openCard(app, 'Åre');
+      await openCompare(app);
+    },
+  }),
   defineScene('compare-long-name', {
     run: async (app) => {
       await renameCard(app);
