@@ -3,10 +3,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager from 'toastify-react-native';
 
 import { useAppTheme } from '../hooks';
+import { joinLabels } from '../lib/formatters';
 import { RADIUS } from '../theme';
 import Icon from './Icon';
 import Text from './Text';
-import TextButton from './TextButton';
+import Touchable from './Touchable';
 
 const ICON_BY_TYPE = { info: 'information', success: 'check-circle', error: 'alert-circle' };
 // Below the headers' controls, and clear of the keyboard.
@@ -17,25 +18,39 @@ const ToastHost = () => {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
 
-  const renderToast = ({ type, text1: message, props: { action }, hide }) => (
-    <View role="alert" style={[styles.toast, { backgroundColor: colors.text }]}>
-      <Icon name={ICON_BY_TYPE[type]} color="background" />
-      <Text weight="medium" color="background" style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <TextButton
-          label={action.label}
-          color="primaryInverse"
-          style={styles.action}
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}
-        />
-      )}
-    </View>
-  );
+  const renderToast = ({ type, text1: message, props: { action }, hide }) => {
+    const style = [styles.toast, { backgroundColor: colors.text }];
+    const content = (
+      <>
+        <Icon name={ICON_BY_TYPE[type]} color="background" />
+        <Text weight="medium" color="background" style={styles.message}>
+          {message}
+        </Text>
+      </>
+    );
+    if (!action) {
+      return (
+        <View role="alert" style={style}>
+          {content}
+        </View>
+      );
+    }
+
+    const runAction = () => {
+      hide();
+      action.onPress();
+    };
+    // The library makes the toast one accessibility element, which VoiceOver activates with a tap at
+    // its centre. A button that covered only the action's label would be unreachable.
+    return (
+      <Touchable label={joinLabels(message, action.label)} onPress={runAction} style={style}>
+        {content}
+        <Text variant="control" color="primaryInverse" style={styles.action}>
+          {action.label}
+        </Text>
+      </Touchable>
+    );
+  };
 
   return (
     <ToastManager

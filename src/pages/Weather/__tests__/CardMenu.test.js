@@ -85,7 +85,7 @@ it('restores the name and the index of a deleted place on Undo', async () => {
   await pressButton('Options for Stugan');
   await pressButton('Delete');
 
-  await pressButton('Undo');
+  await pressButton(/, Undo$/);
 
   expect(getPageText()).toBe('Stugan, 3 of 4');
 });
