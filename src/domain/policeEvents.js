@@ -44,6 +44,12 @@ export const selectLatestEvents = (events) => events.filter((event) => !isSummar
 export const getEventDistanceM = (event, point) =>
   event.locationPrecision === 'municipality' ? getDistanceM(point, event) : null;
 
+// An event lies at the seat of its municipality, so a shorter distance only means "in this town".
+const MIN_MEANINGFUL_DISTANCE_M = 1000;
+
+/** Returns true when a result of getEventDistanceM says something about the event. */
+export const isDistanceMeaningful = (distanceM) => distanceM >= MIN_MEANINGFUL_DISTANCE_M;
+
 /**
  * Splits out the events that concern `place`, in their given order.
  *

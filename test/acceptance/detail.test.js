@@ -39,6 +39,18 @@ describe('a police event', () => {
     expect(screen.getByText('The police give the area, not the exact spot.')).toBeOnTheScreen();
   });
 
+  it('shows the distance to its municipality', async () => {
+    await openPoliceEvent();
+
+    expect(screen.getByLabelText('From Göteborg, About 6 km')).toBeOnTheScreen();
+  });
+
+  it('shows no distance from the seat of its own municipality', async () => {
+    await openPoliceEvent({ devicePlaceName: 'Mölndal' });
+
+    expect(screen.queryByLabelText(/^From Mölndal/)).toBeNull();
+  });
+
   it('opens without a mini map in a build that has no map', async () => {
     await openPoliceEvent({ nativeComponents: { MapView: null } });
 

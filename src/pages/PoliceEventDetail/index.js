@@ -8,6 +8,7 @@ import {
   PositionMap,
   Tag,
 } from '../../components';
+import { getEventDistanceM, isDistanceMeaningful } from '../../domain/policeEvents';
 import { useDistanceField, useFormatters, useNow, useTranslation } from '../../hooks';
 import { joinDetails } from '../../lib/formatters';
 import { translatePoliceType } from '../../lib/i18n/policeTypes';
@@ -18,7 +19,10 @@ const PoliceEventDetailPage = ({ route }) => {
   const { formatDateTime, formatRelativeTime } = useFormatters();
   const nowMs = useNow();
   const isCountyWide = event.locationPrecision === 'county';
-  const distanceField = useDistanceField(isCountyWide ? null : event);
+  const distanceField = useDistanceField((place) => {
+    const distanceM = getEventDistanceM(event, place);
+    return isDistanceMeaningful(distanceM) ? distanceM : null;
+  });
   const icon = getPoliceEventIcon(event);
 
   return (

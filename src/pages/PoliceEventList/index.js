@@ -11,13 +11,11 @@ import {
   SourceCard,
 } from '../../components';
 import { buildLocalPoliceSections, buildNationalPoliceSections } from '../../domain/listSections';
-import { POLICE_CATEGORIES } from '../../domain/policeEvents';
+import { isDistanceMeaningful, POLICE_CATEGORIES } from '../../domain/policeEvents';
 import { useFormatters, usePoliceEvents, useTranslation } from '../../hooks';
 import { translatePoliceType } from '../../lib/i18n/policeTypes';
 
 const SECTION_BUILDERS = { local: buildLocalPoliceSections, national: buildNationalPoliceSections };
-// An event lies at the seat of its municipality, so a shorter distance only means "in this town".
-const MIN_DISPLAYED_DISTANCE_M = 1000;
 
 /** `place` is the origin of the distances. The `national` scope also works without one. */
 const PoliceEventListPage = ({ route }) => {
@@ -34,7 +32,7 @@ const PoliceEventListPage = ({ route }) => {
   );
 
   const getPositionText = ({ distanceM }) =>
-    distanceM >= MIN_DISPLAYED_DISTANCE_M ? `${formatNumber(distanceM / 1000)} km` : undefined;
+    isDistanceMeaningful(distanceM) ? `${formatNumber(distanceM / 1000)} km` : undefined;
 
   const renderStatus = () =>
     sections.some((section) => section.kind === 'day') ? (

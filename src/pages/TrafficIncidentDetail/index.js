@@ -18,7 +18,7 @@ const TrafficIncidentDetailPage = ({ route }) => {
   const { language, translate } = useTranslation();
   const { formatDateTime, formatRelativeTime } = useFormatters();
   const nowMs = useNow();
-  const distanceField = useDistanceField(incident, getIncidentDistanceM);
+  const distanceField = useDistanceField((place) => getIncidentDistanceM(incident, place));
   const icon = getTrafficIncidentIcon(incident);
   const title = getTrafficIncidentTitle(incident, language);
   const closedText = translate('traffic.roadClosed');
