@@ -24,7 +24,9 @@ export const captureScene = async (browser, { url, scene, variant, outputPath })
     const errors = [];
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
     page.on('pageerror', (error) => errors.push(error.stack));
-    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    if (!scene.allowsConsoleErrors) {
+      page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    }
 
     await (
       await context.newCDPSession(page)

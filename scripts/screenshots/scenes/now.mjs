@@ -15,6 +15,7 @@ export default [
   { name: 'now-national', run: (app) => app.pressKey('now.levels.national') },
   { name: 'now-world', run: (app) => app.pressKey('now.levels.world') },
   { name: 'now-far-north', scenario: atPlace('Pajala') },
+  { name: 'now-long-name', scenario: atPlace('Upplands Väsby') },
   { name: 'now-abroad', scenario: atPlace('Tokyo') },
   { name: 'now-no-place', scenario: { initialControls: { locationMode: 'denied' } } },
   { name: 'now-loading', scenario: { initialControls: { modes: setAllModes('hang') } } },

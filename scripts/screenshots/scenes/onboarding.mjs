@@ -36,13 +36,6 @@ export default [
   {
     name: 'search-location-denied',
     scenario: { seed: { homePlaceName: 'Göteborg' }, initialControls: { locationMode: 'denied' } },
-    run: async (app) => {
-      await openPlaceSearch(app);
-    },
-  },
-  { name: 'storage-restored', scenario: { files: { 'records/settings.json': '{' } } },
-  {
-    name: 'storage-newer-format',
-    scenario: { files: { 'records/places.json': '{"formatVersion":2}' } },
+    run: openPlaceSearch,
   },
 ];

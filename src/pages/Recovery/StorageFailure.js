@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 
-import { Button, DeleteAllDataDialog, TextButton } from '../../components';
+import { Button, DeleteAllDataDialog } from '../../components';
 import { useActions, useTranslation } from '../../hooks';
 import RecoveryScreen from './RecoveryScreen';
 
@@ -20,8 +20,8 @@ const StorageFailure = ({ status }) => {
       {status === 'unreadable' && (
         <Button label={translate('common.retry')} onPress={loadRecords} />
       )}
-      <TextButton
-        color="danger"
+      <Button
+        variant="secondary"
         label={translate('storage.deleteAll')}
         onPress={() => setIsConfirming(true)}
       />
