@@ -2,6 +2,7 @@ import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppTheme } from '../hooks';
+import TabList from './TabList';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -10,7 +11,7 @@ const valuePropType = PropTypes.oneOfType([PropTypes.string, PropTypes.number]);
 const SegmentedControl = ({ options, value, onChange }) => {
   const { colors } = useAppTheme();
   return (
-    <View role="tablist" style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
+    <TabList style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -36,7 +37,7 @@ const SegmentedControl = ({ options, value, onChange }) => {
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 };
 

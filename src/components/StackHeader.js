@@ -17,7 +17,7 @@ const StackHeader = ({ title, dismissal = 'back', children = undefined }) => {
         label={translate(`common.${dismissal}`)}
         onPress={goBack}
       />
-      <Text variant="cardTitle" role="heading" numberOfLines={2} style={styles.title}>
+      <Text variant="headerTitle" role="heading" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
       <View style={styles.controls}>{children}</View>
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.screen,
     paddingVertical: 8,
   },
-  title: { flex: 1, textAlign: 'center' },
+  title: { flex: 1, minWidth: 0, textAlign: 'center' },
   controls: { minWidth: MIN_TARGET_SIZE, flexDirection: 'row', gap: 8 },
 });
 

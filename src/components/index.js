@@ -38,6 +38,7 @@ export { default as SourceCard } from './SourceCard';
 export { default as SourceFailure } from './SourceFailure';
 export { default as StackHeader } from './StackHeader';
 export { default as TabHeader } from './TabHeader';
+export { default as TabList } from './TabList';
 export { default as Tag } from './Tag';
 export { default as Text } from './Text';
 export { default as TextButton } from './TextButton';

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, Text, Touchable } from '../components';
+import { Icon, TabList, Text, Touchable } from '../components';
 import { useAppTheme, useTranslation } from '../hooks';
 import { getFillColor } from '../theme';
 import { TAB_SCREENS } from './screens';
@@ -15,8 +15,7 @@ const TabBar = ({ selectedName, onSelect }) => {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_PADDING);
 
   return (
-    <View
-      role="tablist"
+    <TabList
       style={[
         styles.bar,
         { paddingBottom, backgroundColor: colors.surface, borderColor: colors.divider },
@@ -45,7 +44,7 @@ const TabBar = ({ selectedName, onSelect }) => {
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 };
 

@@ -54,7 +54,7 @@ const TabNavigator = ({ children }) => {
 TabNavigator.propTypes = { children: PropTypes.node.isRequired };
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
+  container: { flex: 1, overflow: 'hidden' },
 });
 
 export default TabNavigator;

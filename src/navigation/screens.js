@@ -1,5 +1,3 @@
- 
-
 export const TAB_SCREENS = [
   { name: 'Now', icon: 'view-dashboard-outline', load: () => require('../pages/Now') },
   { name: 'Map', icon: 'map-outline', load: () => require('../pages/Map') },

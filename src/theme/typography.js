@@ -15,6 +15,7 @@ export const TYPOGRAPHY = {
   screenTitle: { weight: 'bold', fontSize: 30, lineHeight: 36, maxFontScale: 1.3 },
   heading: { weight: 'bold', fontSize: 22, lineHeight: 28, maxFontScale: 1.5 },
   cardTitle: { weight: 'semibold', fontSize: 17, lineHeight: 22, maxFontScale: 1.8 },
+  headerTitle: { weight: 'semibold', fontSize: 17, lineHeight: 22, maxFontScale: 1.2 },
   body: { weight: 'regular', fontSize: 15, lineHeight: 21, maxFontScale: 2 },
   control: { weight: 'semibold', fontSize: 14, lineHeight: 20, maxFontScale: 1.4 },
   caption: { weight: 'regular', fontSize: 13, lineHeight: 18, maxFontScale: 2 },
