@@ -6,10 +6,14 @@ const isForeground = (state) => state !== 'background';
 export const appState = {
   /** Calls `listener` with whether the app is in the foreground, at first and on each change. */
   subscribe: (listener) => {
-    listener(isForeground(AppState.currentState));
-    const subscription = AppState.addEventListener('change', (state) =>
-      listener(isForeground(state)),
-    );
+    let wasForeground = isForeground(AppState.currentState);
+    listener(wasForeground);
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (isForeground(state) !== wasForeground) {
+        wasForeground = isForeground(state);
+        listener(wasForeground);
+      }
+    });
     return () => subscription.remove();
   },
 };

@@ -25,8 +25,23 @@ export const createLocationActions = ({ stores, services }) => {
     }
   };
 
-  const readCurrentPoint = async () =>
-    setDevicePoint(await rejectOnTimeout(location.getCurrentPoint(), POSITION_TIMEOUT_MS));
+  const markRequestFailed = () =>
+    updateState({ status: getState().devicePlace ? 'located' : 'unavailable' });
+
+  const readCurrentPoint = async () => {
+    const point = await rejectOnTimeout(location.getCurrentPoint(), POSITION_TIMEOUT_MS).catch(
+      () => null,
+    );
+    // During the request, a revocation sets `denied` and "Delete all my data" sets `pending`.
+    if (['denied', 'pending'].includes(getState().status)) {
+      return;
+    }
+    if (point) {
+      await setDevicePoint(point);
+    } else {
+      markRequestFailed();
+    }
+  };
 
   const locateDevice = async (getPermission) => {
     try {
@@ -39,13 +54,13 @@ export const createLocationActions = ({ stores, services }) => {
       if (lastKnownPoint) {
         await setDevicePoint(lastKnownPoint);
         // The last known position stays in use when no newer one arrives.
-        readCurrentPoint().catch(() => {});
+        readCurrentPoint().catch(markRequestFailed);
       } else {
         updateState({ status: getState().devicePlace ? 'located' : 'locating' });
         await readCurrentPoint();
       }
     } catch {
-      updateState({ status: getState().devicePlace ? 'located' : 'unavailable' });
+      markRequestFailed();
     }
     return getState();
   };
