@@ -60,6 +60,7 @@ it('sends no header that could identify a user', async () => {
 
   expect([...new Set(headerLines)].sort()).toEqual([
     'Accept: application/json, text/plain, */*',
+    'Cache-Control: no-store',
     'Content-Type: text/xml',
     expect.stringMatching(/^User-Agent: Utkik\/[\d.]+$/),
   ]);
