@@ -42,8 +42,8 @@ export const useLocalTrafficIncidents = (place, options) =>
 /** `places` applies to the `local` scope: one place, or the towns along a route. */
 export const useArticles = (scope, places, options) => {
   const { news } = useServices().sources;
-  const fetchData = async ({ signal, cachedData }) => {
-    const articles = await news.fetchArticles({ scope, places, signal });
+  const fetchData = async ({ signal, cachedData, isVisible }) => {
+    const articles = await news.fetchArticles({ scope, places, signal, isVisible });
     // GDELT sends the same empty object for "no match" and for "overloaded".
     if (articles.length === 0 && cachedData?.length > 0) {
       throw new SourceError('invalid_response', `GDELT returned no ${scope} articles`);

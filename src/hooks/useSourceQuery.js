@@ -7,7 +7,8 @@ import { getEntryAgeMs } from '../store';
 /**
  * @typedef {object} SourceQueryDefinition
  * @property {any[]} queryKey Also the key of the CacheEntry.
- * @property {(context: { signal: AbortSignal, cachedData: any }) => Promise<any>} fetchData
+ * @property {(context: { signal: AbortSignal, cachedData: any, isVisible: () => boolean })
+ *   => Promise<any>} fetchData `isVisible` returns whether the focused screen uses the query.
  * @property {number} refreshIntervalMs
  * @property {boolean} [isEnabled]
  *

@@ -8,12 +8,12 @@ const INITIAL_BACKOFF_MS = MINUTE_MS;
 const MAX_BACKOFF_MS = 15 * MINUTE_MS;
 
 /**
- * Returns `enqueue(sendRequest, { signal, priority })`, which applies one provider's rate limits.
+ * Returns `enqueue(sendRequest, { signal, hasPriority })`, which applies a provider's rate limits.
  *
- * A request waits for a free slot and for `minIntervalMs` after the previous response; a higher
- * `priority` runs first. During the backoff that follows a `rate_limited` error, and above
- * `maxRequestsPerHour`, it rejects with `rate_limited` and `retryAtMs` instead of waiting.
- * `intervalScale` multiplies every duration.
+ * A request waits for a free slot and for `minIntervalMs` after the previous response. The next to
+ * run is the newest whose `hasPriority()` is true at that time, else the oldest. During the backoff
+ * that follows a `rate_limited` error, and above `maxRequestsPerHour`, a request rejects with
+ * `rate_limited` and `retryAtMs`. `intervalScale` multiplies every duration.
  */
 export const createRequestQueue = ({
   providerName,
@@ -24,6 +24,9 @@ export const createRequestQueue = ({
 }) => {
   const queue = new PQueue({ concurrency });
   const windowMs = HOUR_MS * intervalScale;
+  const intervalMs = minIntervalMs * intervalScale;
+  const waitingRequests = [];
+  let intervalEndMs = 0;
   let sendTimesMs = [];
   let backoffMs = INITIAL_BACKOFF_MS;
   let backoffEndMs = 0;
@@ -64,23 +67,34 @@ export const createRequestQueue = ({
         backoffMs = Math.min(backoffMs * 2, MAX_BACKOFF_MS);
       }
       throw createRateLimitError(backoffEndMs);
+    } finally {
+      intervalEndMs = Date.now() + intervalMs;
+    }
+  };
+
+  const runNextRequest = async () => {
+    // The upper bound applies when the clock has been set back.
+    const delayMs = Math.min(intervalEndMs - Date.now(), intervalMs);
+    if (delayMs > 0) {
+      await delay(delayMs);
+    }
+    const priorityIndex = waitingRequests.findLastIndex(({ hasPriority }) => hasPriority?.());
+    const [{ sendRequest, signal, resolve, reject }] = waitingRequests.splice(
+      Math.max(priorityIndex, 0),
+      1,
+    );
+    const refusal = findRefusal(signal);
+    if (refusal) {
+      reject(refusal);
+    } else {
+      await sendWithBackoff(sendRequest).then(resolve, reject);
     }
   };
 
   // `signal` is not passed to p-queue, which calls `throwIfAborted`; React Native lacks it.
-  return (sendRequest, { signal, priority = 0 } = {}) =>
+  return (sendRequest, { signal, hasPriority } = {}) =>
     new Promise((resolve, reject) => {
-      const runTask = async () => {
-        const refusal = findRefusal(signal);
-        if (refusal) {
-          reject(refusal);
-          return;
-        }
-        await sendWithBackoff(sendRequest).then(resolve, reject);
-        if (minIntervalMs * intervalScale > 0) {
-          await delay(minIntervalMs * intervalScale);
-        }
-      };
-      queue.add(runTask, { priority });
+      waitingRequests.push({ sendRequest, signal, hasPriority, resolve, reject });
+      queue.add(runNextRequest);
     });
 };

@@ -1,4 +1,4 @@
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 
 import SourceError from '../sources/SourceError';
 
@@ -27,10 +27,20 @@ const createPersister = (cacheEntries) => async (fetchData, context, query) => {
       query.setData(storedEntry, { manual: true });
     }
   }
+  // A reconnection or a late position can start a query in the background. The return to the
+  // foreground starts it again.
+  if (!focusManager.isFocused()) {
+    query.cancel({ revert: true });
+    throw new SourceError('cancelled', `Query ${query.queryHash} started in the background`);
+  }
   if (!onlineManager.isOnline()) {
     throw new SourceError('offline', `Query ${query.queryHash} needs a network connection`);
   }
-  const data = await fetchData({ signal, cachedData: query.state.data?.data });
+  const data = await fetchData({
+    signal,
+    cachedData: query.state.data?.data,
+    isVisible: () => query.isActive(),
+  });
   const entry = { key: query.queryHash, data, fetchedAt: new Date().toISOString() };
   if (!signal.aborted) {
     cacheEntries.write(entry).catch(() => {});

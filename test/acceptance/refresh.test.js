@@ -1,10 +1,24 @@
 import { screen } from '@testing-library/react-native';
 
+import { delay } from '../../src/lib/delay';
 import { MINUTE_MS, SECOND_MS } from '../../src/lib/durations';
-import { advanceTime, renderApp } from '../renderApp';
+import { readQuery } from '../fixtures/news';
+import { advanceTime, renderApp, settleApp } from '../renderApp';
 import { pressButton, pressTab, pullToRefresh } from '../userActions';
 
 const HANGING_MODES = { police: 'hang', traffic: 'hang', weather: 'hang', news: 'hang' };
+const POSITION_LATENCY_MS = 5 * SECOND_MS;
+
+const renderWithSlowPosition = () =>
+  renderApp({
+    replaceServices: ({ location }) => ({
+      location: {
+        ...location,
+        getLastKnownPoint: async () => null,
+        getCurrentPoint: () => delay(POSITION_LATENCY_MS).then(location.getCurrentPoint),
+      },
+    }),
+  });
 
 const advanceMinutes = async (minuteCount) => {
   for (let minute = 0; minute < minuteCount; minute += 1) {
@@ -76,6 +90,19 @@ describe('polling', () => {
   });
 });
 
+describe('the news queue', () => {
+  it('serves the visible list before a newer request of a hidden tab', async () => {
+    const app = await renderApp({ config: { requestIntervalScale: 1 } });
+    await pressTab('World');
+    await pressTab('Map');
+    await pressTab('Now');
+
+    await advanceTime(6 * SECOND_MS);
+
+    expect(readQuery(app.getRequests('news')[1])).toContain('sourcelang:english');
+  });
+});
+
 describe('the background', () => {
   it('sends nothing', async () => {
     const app = await renderApp();
@@ -85,6 +112,37 @@ describe('the background', () => {
     await advanceMinutes(35);
 
     expect(app.requests).toHaveLength(requestCount);
+  });
+
+  it('sends nothing when the network returns', async () => {
+    const app = await renderApp({ isConnected: false });
+    await app.setForeground(false);
+
+    await app.setControls({ isConnected: true });
+
+    expect(app.requests).toEqual([]);
+  });
+
+  it('sends nothing when a position arrives', async () => {
+    const app = await renderWithSlowPosition();
+    await app.setForeground(false);
+    const requestCount = app.requests.length;
+
+    await advanceTime(POSITION_LATENCY_MS);
+    await settleApp();
+
+    expect(app.requests).toHaveLength(requestCount);
+  });
+
+  it('ends with the requests for a position that arrived during it', async () => {
+    const app = await renderWithSlowPosition();
+    await app.setForeground(false);
+    await advanceTime(POSITION_LATENCY_MS);
+    await settleApp();
+
+    await app.setForeground(true);
+
+    expect(screen.getAllByText('updated just now')).toHaveLength(4);
   });
 
   it('drops a request that waits for its rate limit', async () => {

@@ -25,14 +25,13 @@ export const createNewsSource = ({ httpClient, config, gazetteer }) => {
     intervalScale: config.requestIntervalScale,
   });
   const rejectedQueries = new Set();
-  let callCount = 0;
 
-  const runSearch = async ({ towns, ...searchParams }, { scope, signal, priority }) => {
+  const runSearch = async ({ towns, ...searchParams }, { scope, signal, isVisible }) => {
     const params = { ...searchParams, mode: 'artlist', format: 'json', sort: 'datedesc' };
     // Parsing runs inside the queue, because a rate limit message in the body starts the backoff.
     const articles = await enqueue(
       async () => parseArticles((await sendRequest({ url: GDELT_URL, params, signal })).data),
-      { signal, priority },
+      { signal, hasPriority: isVisible },
     );
     const scopedArticles = articles.filter(
       ({ sourceCountry }) => scope !== 'international' || sourceCountry !== 'Sweden',
@@ -40,14 +39,15 @@ export const createNewsSource = ({ httpClient, config, gazetteer }) => {
     return locateArticles(scopedArticles, { scope, towns, gazetteer });
   };
 
-  /** Resolves to NewsArticles, newest first. `local` with several `places` searches a route. */
-  const fetchArticles = async ({ scope, places = [], signal }) => {
+  /**
+   * Resolves to NewsArticles, newest first. `local` with several `places` searches a route. Of the
+   * waiting calls, the newest whose `isVisible` returns true is sent first.
+   */
+  const fetchArticles = async ({ scope, places = [], signal, isVisible = () => true }) => {
     if (scope === 'local' && places.length === 0) {
       return [];
     }
-    // The newest call belongs to the visible list, so it runs first.
-    callCount += 1;
-    const options = { scope, signal, priority: callCount };
+    const options = { scope, signal, isVisible };
     const towns = scope === 'local' ? places.map((place) => resolveTown(place, gazetteer)) : [];
     const search = buildSearch(scope, towns);
     const asciiSearch = buildSearch(scope, towns, { isAsciiOnly: true });
