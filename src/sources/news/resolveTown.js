@@ -1,4 +1,5 @@
 import { isInSweden } from '../../domain/countries';
+import { getDistanceM, LOCAL_RADIUS_M } from '../../domain/distance';
 import { getCountryName, shortenCountyName } from '../../lib/i18n/regionNames';
 
 /**
@@ -18,6 +19,10 @@ const listMunicipalityNames = (municipality, gazetteer) => [
   gazetteer.findNearestPlace(municipality).englishName,
 ];
 
+/** Returns the nearby row that `place.name` names. The nearest row can be one of its districts. */
+const findNamedPlace = (place, gazetteer) =>
+  gazetteer.searchPlaces(place.name).find((row) => getDistanceM(row, place) <= LOCAL_RADIUS_M);
+
 /** @returns {Town} `place` needs only `name`, `lat` and `lon`; the gazetteer supplies the rest. */
 export const resolveTown = (place, gazetteer) => {
   const nearestPlace = gazetteer.findNearestPlace(place);
@@ -28,9 +33,10 @@ export const resolveTown = (place, gazetteer) => {
   const town = { name: place.name, lat, lon, isSwedish: isInSweden(area) };
 
   if (!town.isSwedish) {
+    const city = isNearestPlace ? nearestPlace : (findNamedPlace(place, gazetteer) ?? nearestPlace);
     return {
       ...town,
-      ownNames: [nearestPlace.englishName ?? nearestPlace.name],
+      ownNames: [city.englishName],
       municipalityNames: [],
       regionName: getCountryName(area.countryCode, 'en'),
     };

@@ -39,6 +39,12 @@ describe('the query for one place', () => {
     expect(await captureLocalQuery([findTestPlace(name)])).toBe(expectedQuery);
   });
 
+  it('names a foreign city and not its district that is nearest to the position', async () => {
+    const place = { name: 'Helsingfors', lat: 60.2, lon: 24.9 };
+
+    expect(await captureLocalQuery([place])).toBe('Helsinki sourcelang:english');
+  });
+
   it('names the country for a foreign town whose name is too short', async () => {
     const place = createGazetteer()
       .searchPlaces('Ås')
