@@ -25,7 +25,7 @@ const DEFAULT_CONTROLS = {
   modes: {},
 };
 
-export const FAKE_SOURCE_CONFIG = {
+const FAKE_SOURCE_CONFIG = {
   trafikverketApiKey: 'demo',
   marketsUrl: 'https://query1.finance.yahoo.com/v7/finance/spark',
   userAgent: `Utkik/${version}`,

@@ -2,10 +2,11 @@ import { LOCAL_RADIUS_M } from '../../src/domain/distance';
 import { TICKERS } from '../../src/domain/tickers';
 
 const STOCKHOLM = { lat: 59.33, lon: 18.07 };
+const MALMO = { name: 'Malmö', lat: 55.61, lon: 13 };
 
 /**
- * One check for each endpoint. `fetchRecords` sends its request through a source. A result with
- * fewer than `minRecordCount` records fails: the provider accepted the query but matched too little.
+ * `fetchRecords` sends a check's request through a source. A result with fewer than
+ * `minRecordCount` records fails: the provider accepted the query but matched too little.
  */
 export const PROVIDER_CHECKS = [
   {
@@ -35,6 +36,17 @@ export const PROVIDER_CHECKS = [
     label: 'GDELT national news',
     minRecordCount: 1,
     fetchRecords: ({ news }) => news.fetchArticles({ scope: 'national' }),
+  },
+  {
+    // GDELT does not document how it indexes å, ä and ö.
+    label: 'GDELT local news for Malmö',
+    minRecordCount: 1,
+    fetchRecords: ({ news }) => news.fetchArticles({ scope: 'local', places: [MALMO] }),
+  },
+  {
+    label: 'GDELT international news',
+    minRecordCount: 1,
+    fetchRecords: ({ news }) => news.fetchArticles({ scope: 'international' }),
   },
   {
     label: 'Yahoo Finance quotes',

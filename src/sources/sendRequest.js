@@ -3,6 +3,7 @@ import axios from 'axios';
 import SourceError from './SourceError';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
+const MAX_QUOTED_BODY_LENGTH = 200;
 const ERROR_CODE_BY_STATUS = { 401: 'unauthorized', 403: 'unauthorized', 429: 'rate_limited' };
 const ERROR_CODE_BY_AXIOS_CODE = {
   ECONNABORTED: 'timeout',
@@ -17,7 +18,10 @@ const toSourceError = (error, providerName) => {
   const status = error.response?.status;
   if (status) {
     const code = ERROR_CODE_BY_STATUS[status] ?? 'http';
-    return new SourceError(code, `${providerName} responded with status ${status}`, { status });
+    // Only the body says which part of a query the provider refused.
+    const body = JSON.stringify(error.response.data ?? '').slice(0, MAX_QUOTED_BODY_LENGTH);
+    const message = `${providerName} responded with status ${status}: ${body}`;
+    return new SourceError(code, message, { status });
   }
   const code = ERROR_CODE_BY_AXIOS_CODE[error.code] ?? 'offline';
   return new SourceError(code, `${providerName} request failed: ${error.message}`);

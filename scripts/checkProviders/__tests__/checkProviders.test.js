@@ -24,13 +24,13 @@ const runProviderCheck = async ({ modeBySourceName, config = TEST_CONFIG } = {})
 it('exits with 0 when every provider responds', async () => {
   expect(await runProviderCheck()).toMatchObject({
     exitCode: 0,
-    output: expect.stringContaining('6 of 6 checks passed'),
+    output: expect.stringContaining('8 of 8 checks passed'),
   });
 });
 
-it('sends one request to each endpoint', async () => {
+it('sends a request to each endpoint', async () => {
   const { requestedSourceNames } = await runProviderCheck();
-  expect(requestedSourceNames.sort()).toEqual([...HTTP_SOURCE_NAMES].sort());
+  expect(new Set(requestedSourceNames)).toEqual(new Set(HTTP_SOURCE_NAMES));
 });
 
 it('prints the parsed records', async () => {
@@ -50,14 +50,18 @@ it.each([
     { weather: { body: '<html>' } },
     'FAIL SMHI forecast for Stockholm: invalid_response',
   ],
-  ['no records', { news: { body: { articles: [] } } }, 'FAIL GDELT national news: 0 parsed'],
+  [
+    'no records',
+    { traffic: { body: { RESPONSE: { RESULT: [{ Situation: [] }] } } } },
+    'FAIL Trafikverket incidents near Stockholm: 0 parsed',
+  ],
 ])(
   'fails only the check whose response has %s',
   async (description, modeBySourceName, expectedLine) => {
     const { exitCode, output } = await runProviderCheck({ modeBySourceName });
     expect(exitCode).toBe(1);
     expect(output).toContain(expectedLine);
-    expect(output).toContain('5 of 6 checks passed');
+    expect(output).toContain('7 of 8 checks passed');
   },
 );
 

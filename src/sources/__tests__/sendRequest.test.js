@@ -42,6 +42,14 @@ describe('createRequestSender', () => {
     await expect(sendRequest({ url: URL })).rejects.toMatchObject({ name: 'SourceError', code });
   });
 
+  it('quotes the body of an error response in the message', async () => {
+    const { sendRequest } = createSender(() => ({ status: 400, body: { error: 'Unknown field' } }));
+
+    await expect(sendRequest({ url: URL })).rejects.toThrow(
+      'status 400: {"error":"Unknown field"}',
+    );
+  });
+
   it('refuses a body above maxBodyLength', async () => {
     const { sendRequest } = createSender(() => ({ body: ['x'.repeat(100)] }));
 
