@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { buildPlace, buildTripToSave } from '../../../test/fixtures/places';
 import { openRecords } from '../../../test/openRecords';
+import { MAX_WEATHER_PLACES } from '../../domain/places';
 
 const getId = (records, recordType, index) => records.getState(recordType)[index]?.id;
 
@@ -41,3 +42,30 @@ it('stores exactly the places that are referred to, after any sequence of edits'
     }),
     { seed: 20270110, numRuns: 60 },
   ));
+
+describe('after places.json and its backup are lost', () => {
+  const openWithoutPlaces = async () => {
+    const { actions, fileSystem } = await openRecords();
+    for (let index = 0; index < MAX_WEATHER_PLACES; index += 1) {
+      await actions.addWeatherPlace(buildPlace(index));
+    }
+    await actions.saveTrip(buildTripToSave(buildPlace(0), buildPlace(1)));
+    await fileSystem.writeText('records/places.json', '');
+    await fileSystem.writeText('records/places.backup.json', '');
+    return openRecords(fileSystem);
+  };
+
+  it('lists no record that refers to a lost place', async () => {
+    const records = await openWithoutPlaces();
+
+    expect([records.listWeatherPlaces(), records.listSavedTrips()]).toEqual([[], []]);
+  });
+
+  it('does not count those records towards the limit', async () => {
+    const records = await openWithoutPlaces();
+
+    await records.actions.addWeatherPlace(buildPlace(0));
+
+    expect(records.listWeatherNames()).toEqual(['Ort 0']);
+  });
+});
