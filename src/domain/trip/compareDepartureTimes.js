@@ -1,6 +1,6 @@
 import { HOUR_MS } from '../../lib/durations';
 import { assessTrip } from './assessTrip';
-import { countSamplesWithoutForecast } from './coverageGaps';
+import { hasDetailedForecast, hasSourceFailure } from './coverageGaps';
 
 const DEPARTURE_COUNT = 12;
 
@@ -14,17 +14,21 @@ const listDepartureTimesMs = (firstDepartAtMs) => {
 const hasAdvisory = ({ advisories }, key) => advisories.some((advisory) => advisory.key === key);
 
 const findBestAssessment = (assessments) => {
-  // A departure with fewer forecasts scores lower only because less was checked.
-  const missingCounts = assessments.map(({ samples }) => countSamplesWithoutForecast(samples));
-  const minMissingCount = Math.min(...missingCounts);
-  const comparable = assessments.filter((_, index) => missingCounts[index] === minMissingCount);
-
-  const [best = null] = comparable
+  // The source statuses are the same for every departure.
+  if (hasSourceFailure(assessments[0])) {
+    return { best: null, noBestCode: 'sourceFailure' };
+  }
+  // A departure that lacks a forecast would score lower only because less was checked.
+  const candidates = assessments.filter(hasDetailedForecast);
+  if (candidates.length === 0) {
+    return { best: null, noBestCode: 'noForecast' };
+  }
+  const [best] = candidates
     .filter(({ advisories }) =>
       advisories.every(({ key }) => assessments.every((other) => hasAdvisory(other, key))),
     )
     .sort((first, second) => first.score - second.score);
-  return best;
+  return best ? { best } : { best: null, noBestCode: 'advisories' };
 };
 
 /** Returns `{ code, count }` for the reasons and advisories that `baseline` has and `other` lacks. */
@@ -42,15 +46,12 @@ export const listAvoidedHazards = (baseline, other) => {
 
 /**
  * Assesses `firstDepartAtMs` and the 11 whole hours after it. `best` is the earliest assessment with
- * the lowest score that has no advisory which another lacks, or null when each has one. Without
- * any forecast, `hasForecast` is false and no departure is the best.
+ * the lowest score that has no advisory which another lacks. When it is null, `noBestCode` is
+ * `sourceFailure`, `noForecast` or `advisories`.
  */
 export const compareDepartureTimes = (plan, conditions, firstDepartAtMs) => {
   const assessments = listDepartureTimesMs(firstDepartAtMs).map((departAtMs) =>
     assessTrip(plan, conditions, departAtMs),
   );
-  const hasForecast = assessments.some(
-    ({ samples }) => countSamplesWithoutForecast(samples) < samples.length,
-  );
-  return { assessments, hasForecast, best: hasForecast ? findBestAssessment(assessments) : null };
+  return { assessments, ...findBestAssessment(assessments) };
 };

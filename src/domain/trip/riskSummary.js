@@ -1,4 +1,6 @@
 import { MINUTE_MS } from '../../lib/durations';
+import { RISK_LEVELS } from './calculateRisk';
+import { hasSourceFailure } from './coverageGaps';
 
 /**
  * @typedef {{ level: 'low' | 'medium' | 'high', isIncomplete: boolean, hasAdvisories: boolean,
@@ -26,4 +28,13 @@ export const isAllClear = ({ level, isIncomplete, hasAdvisories, isOutdated }) =
   level === 'low' && !isIncomplete && !hasAdvisories && !isOutdated;
 
 export const isAssessmentOutdated = ({ assessedAt }, nowMs) =>
-  nowMs - Date.parse(assessedAt) > MAX_CURRENT_AGE_MS;
+  Math.abs(nowMs - Date.parse(assessedAt)) > MAX_CURRENT_AGE_MS;
+
+const compareRisks = (first, second) =>
+  RISK_LEVELS.indexOf(first.level) - RISK_LEVELS.indexOf(second.level) ||
+  first.hasAdvisories - second.hasAdvisories;
+
+/** A source failure can hide a hazard, so such an `assessment` can only raise the saved risk. */
+export const canReplaceSavedRisk = (savedTrip, assessment) =>
+  !hasSourceFailure(assessment) ||
+  compareRisks(summarizeRisk(assessment), summarizeSavedRisk(savedTrip)) > 0;

@@ -1,4 +1,4 @@
-import { isPointInWarningArea } from '../weatherWarnings';
+import { isPointInWarningArea, WARNING_LEVELS } from '../weatherWarnings';
 import { PROXIMITY_SAMPLE_INTERVAL_M, sampleLine } from './routeSampling';
 
 /**
@@ -75,11 +75,14 @@ const findIntervalsInArea = (warning, samples) => {
   return intervals;
 };
 
-/** Returns the warnings whose area the route crosses. Each gains its `routeIntervals`. */
+/** Returns the warnings whose area the route crosses, worst first, with `routeIntervals`. */
 export const matchWarnings = (warnings, { proximitySamples }) =>
   warnings
     .map((warning) => ({
       ...warning,
       routeIntervals: findIntervalsInArea(warning, proximitySamples),
     }))
-    .filter(({ routeIntervals }) => routeIntervals.length > 0);
+    .filter(({ routeIntervals }) => routeIntervals.length > 0)
+    .sort(
+      (first, second) => WARNING_LEVELS.indexOf(first.level) - WARNING_LEVELS.indexOf(second.level),
+    );

@@ -17,16 +17,18 @@ export const getSourceStatus = (query, refreshIntervalMs, nowMs) => {
   if (errorCode) {
     return 'stale';
   }
-  if (nowMs - Date.parse(fetchedAt) > MAX_AGE_INTERVAL_COUNT * refreshIntervalMs) {
+  // `fetchedAt` is in the future after the device clock is set back.
+  if (Math.abs(nowMs - Date.parse(fetchedAt)) > MAX_AGE_INTERVAL_COUNT * refreshIntervalMs) {
     return isFetching ? 'loading' : 'stale';
   }
   return data.isComplete === false ? 'partial' : 'complete';
 };
 
-/** Combines the statuses of a route's forecasts. A single failure is a `noForecast` gap instead. */
+/** @returns {SourceStatus} The status of a route's forecasts as one source. */
 export const combineForecastStatuses = (statuses) => {
   if (statuses.every((status) => status === 'failed')) {
     return 'failed';
   }
-  return ['loading', 'stale'].find((status) => statuses.includes(status)) ?? 'complete';
+  const fallbackStatus = statuses.includes('failed') ? 'partial' : 'complete';
+  return ['loading', 'stale'].find((status) => statuses.includes(status)) ?? fallbackStatus;
 };

@@ -25,12 +25,12 @@ const DepartureComparisonCard = ({ comparison = null, departAtMs, onSelect }) =>
     );
   }
 
-  const { assessments, hasForecast, best } = comparison;
+  const { assessments, best, noBestCode } = comparison;
   const [first] = assessments;
 
   const describeBest = () => {
     if (!best) {
-      return translate(hasForecast ? 'trip.departures.noBest' : 'trip.departures.noForecast');
+      return translate(`trip.departures.noBest.${noBestCode}`);
     }
     const time = formatPassingTime(formatters, best.departAtMs, nowMs);
     if (best === first) {
@@ -84,8 +84,8 @@ const DepartureComparisonCard = ({ comparison = null, departAtMs, onSelect }) =>
 DepartureComparisonCard.propTypes = {
   comparison: PropTypes.shape({
     assessments: PropTypes.arrayOf(assessmentPropType).isRequired,
-    hasForecast: PropTypes.bool.isRequired,
     best: assessmentPropType,
+    noBestCode: PropTypes.string,
   }),
   departAtMs: PropTypes.number.isRequired,
   /** Receives the selected time, or null for the first departure. */

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton } from '../../components';
 import { tripPropType } from '../../components/trip/propTypes';
-import { isSamePlace } from '../../domain/places';
 import { createNavigationUrl } from '../../domain/trip/navigationUrl';
 import {
   useAppTheme,
@@ -27,13 +26,9 @@ const TripActions = ({ trip, isSaved, onSave = undefined }) => {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, BAR_PADDING);
 
   const openMapsApp = () => {
-    // A maps app starts guidance only from the live position; fixed coordinates give a preview.
-    const startsHere = defaultPlace?.kind === 'gps' && isSamePlace(defaultPlace, trip.from);
-    const url = createNavigationUrl(Platform.OS === 'ios' ? 'apple' : 'google', {
-      from: startsHere ? null : trip.from,
-      to: trip.to,
-    });
-    openUrl(url, 'trip.result.noMapsApp');
+    const devicePosition = defaultPlace?.kind === 'gps' ? defaultPlace : null;
+    const mapsApp = Platform.OS === 'ios' ? 'apple' : 'google';
+    openUrl(createNavigationUrl(mapsApp, trip, devicePosition), 'trip.result.noMapsApp');
   };
 
   const saveIcon = isSaved ? 'bookmark-check' : 'bookmark-outline';

@@ -19,6 +19,10 @@ const ICON_BY_WEATHER_CODE = {
   frostAfterRain: 'car-traction-control',
 };
 const SCORED_SOURCES = ['traffic', 'police', 'weather'];
+const UNCHECKED_SOURCES_BY_GAP_CODE = {
+  noForecast: ['weather'],
+  outsideSweden: ['traffic', 'police'],
+};
 const NAMED_PRECIPITATION_TYPES = ['snow', 'sleet', 'freezingRain'];
 
 /** Returns the clock time, after the weekday when `timeMs` is on another day than `referenceMs`. */
@@ -84,8 +88,8 @@ const describeGap = ({ code, source, status, sampleCount, share }, { translate, 
 });
 
 const describeZeroScore = (coverageGaps, { translate }) => {
-  const uncheckedSources = coverageGaps.map(({ code, source }) =>
-    code === 'noForecast' ? 'weather' : source,
+  const uncheckedSources = coverageGaps.flatMap(
+    ({ code, source }) => UNCHECKED_SOURCES_BY_GAP_CODE[code] ?? source,
   );
   const checkedSources = SCORED_SOURCES.filter((name) => !uncheckedSources.includes(name)).map(
     (name) => translate(`trip.risk.sources.${name}`),

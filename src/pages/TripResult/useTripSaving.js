@@ -1,9 +1,13 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { summarizeRisk } from '../../domain/trip/riskSummary';
-import { useActions, useRunEdit, useTranslation } from '../../hooks';
+import { canReplaceSavedRisk, summarizeRisk } from '../../domain/trip/riskSummary';
+import { useActions, useClockValue, useRunEdit, useSavedTrips, useTranslation } from '../../hooks';
+import { MINUTE_MS } from '../../lib/durations';
 import { showToast } from '../../lib/showToast';
 import { listRiskSentences } from './describeRisk';
+
+// An unchanged risk is stored again at this interval, which keeps its `assessedAt` current.
+const STORE_INTERVAL_MS = 5 * MINUTE_MS;
 
 const createRiskFields = (assessment, description) => {
   const { level, isIncomplete, hasAdvisories } = summarizeRisk(assessment);
@@ -17,8 +21,9 @@ const createRiskFields = (assessment, description) => {
   };
 };
 
-const hasFailedSource = ({ coverageGaps }) =>
-  coverageGaps.some(({ status }) => status === 'failed' || status === 'stale');
+/** Omits the passing times, which change every minute. */
+const getRiskFingerprint = ({ score, reasons, advisories, coverageGaps }) =>
+  JSON.stringify([score, [...reasons, ...advisories].map(({ key }) => key), coverageGaps]);
 
 /**
  * Returns `{ isSaved, save }` for the departure on screen, and keeps its SavedTrip up to date.
@@ -32,20 +37,18 @@ export const useTripSaving = ({ plan, savedTripId, selectedAtMs, assessment, des
   const runEdit = useRunEdit();
   const [tripIdByDeparture, setTripIdByDeparture] = useState(() => new Map([[null, savedTripId]]));
   const tripId = tripIdByDeparture.get(selectedAtMs);
+  const savedTrip = useSavedTrips().find(({ id }) => id === tripId);
+  const riskFingerprint = description && getRiskFingerprint(assessment);
+  const storeIntervalIndex = useClockValue((nowMs) => Math.floor(nowMs / STORE_INTERVAL_MS));
 
-  // A failed refresh must not replace a saved High by an incomplete Low.
-  const riskFingerprint =
-    description &&
-    !hasFailedSource(assessment) &&
-    [assessment.level, ...listRiskSentences(description)].join();
-  const storeRisk = useEffectEvent(() =>
-    runEdit(() => updateSavedTrip(tripId, createRiskFields(assessment, description))),
-  );
-  useEffect(() => {
-    if (tripId && riskFingerprint) {
-      storeRisk();
+  const storeRisk = useEffectEvent(() => {
+    if (savedTrip && description && canReplaceSavedRisk(savedTrip, assessment)) {
+      runEdit(() => updateSavedTrip(tripId, createRiskFields(assessment, description)));
     }
-  }, [tripId, riskFingerprint]);
+  });
+  useEffect(() => {
+    storeRisk();
+  }, [tripId, riskFingerprint, storeIntervalIndex]);
 
   const save = () =>
     runEdit(async () => {

@@ -95,6 +95,27 @@ describe('compareDepartureTimes', () => {
     expect((await compareWith({ hourCount: 0 })).best).toBeNull();
   });
 
+  it('names no departure from a forecast in 6 h steps', async () => {
+    const comparison = await compareWith({ getWeather: () => ({ intervalHours: 6 }) });
+
+    expect(comparison).toMatchObject({ best: null, noBestCode: 'noForecast' });
+  });
+
+  it.each(['failed', 'stale', 'partial'])(
+    'names no departure when a source is %s',
+    async (status) => {
+      const comparison = await compareWith({ sourceStatuses: { warnings: status } });
+
+      expect(comparison).toMatchObject({ best: null, noBestCode: 'sourceFailure' });
+    },
+  );
+
+  it('names a departure in a build without traffic', async () => {
+    const { best } = await compareWith({ sourceStatuses: { traffic: 'notConfigured' } });
+
+    expect(getDelayH(best)).toBe(0);
+  });
+
   it('does not prefer a departure whose score is low because the forecast has ended', async () => {
     const { best } = await compareWith({ getWeather: () => ({ windMs: 20 }), hourCount: 6 });
 

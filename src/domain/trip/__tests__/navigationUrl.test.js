@@ -16,9 +16,13 @@ describe('createNavigationUrl', () => {
     );
   });
 
-  it('leaves the origin to the maps app when from is absent', () => {
-    expect(createNavigationUrl('apple', { to })).toBe(
+  it('leaves the origin to the maps app when the device is 100 m from the start', () => {
+    expect(createNavigationUrl('apple', { from, to }, { ...from, lat: 59.3302 })).toBe(
       'https://maps.apple.com/?dirflg=d&daddr=59.85860,17.63890',
     );
+  });
+
+  it('has an origin when the device is elsewhere', () => {
+    expect(createNavigationUrl('apple', { from, to }, to)).toContain('&saddr=59.32930,18.06860');
   });
 });

@@ -102,6 +102,15 @@ describe('matchWarnings', () => {
     ]);
   });
 
+  it('sorts the worst warning first', async () => {
+    const yellowWarning = buildWarningAround(getRoutePoint(10));
+    const warnings = [yellowWarning, { ...yellowWarning, level: 'red' }];
+
+    const matchedWarnings = matchWarnings(warnings, await buildRoutePlan());
+
+    expect(matchedWarnings.map(({ level }) => level)).toEqual(['red', 'yellow']);
+  });
+
   it('ignores an area beside the route', async () => {
     const warnings = [buildWarningAround(getRoutePoint(10, 3))];
 

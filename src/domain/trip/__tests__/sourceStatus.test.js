@@ -19,6 +19,7 @@ describe('getSourceStatus', () => {
     ],
     ['complete', 'during a routine refresh', { ...buildResponse(5), isFetching: true }],
     ['stale', 'for old data that is not refreshed', buildResponse(11)],
+    ['stale', 'for data from before the clock was set back', buildResponse(-60)],
     ['stale', 'after a failed refresh', { ...buildResponse(5), errorCode: 'timeout' }],
     ['failed', 'after a failure without data', { errorCode: 'http' }],
     ['notConfigured', 'without an API key', { errorCode: 'not_configured' }],
@@ -32,7 +33,7 @@ describe('combineForecastStatuses', () => {
   it.each([
     [['complete', 'stale', 'loading'], 'loading'],
     [['complete', 'stale'], 'stale'],
-    [['complete', 'failed'], 'complete'],
+    [['complete', 'failed'], 'partial'],
     [['failed', 'failed'], 'failed'],
   ])('combines %j to %s', (statuses, combinedStatus) => {
     expect(combineForecastStatuses(statuses)).toBe(combinedStatus);

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { settleApp } from '../../../../test/renderApp';
+import { advanceTime, settleApp } from '../../../../test/renderApp';
 import {
   buildTrafficMode,
   openTripTab,
@@ -8,8 +8,10 @@ import {
   SEVERE_ACCIDENT,
 } from '../../../../test/tripActions';
 import { pressButton, pressControl, pressTab } from '../../../../test/userActions';
-import { HOUR_MS } from '../../../lib/durations';
+import { HOUR_MS, MINUTE_MS } from '../../../lib/durations';
+import SourceError from '../../../sources/SourceError';
 
+const UPPSALA_MIN_LAT = 59.85;
 const OLD_TRIP = {
   fromName: 'Stockholm',
   toName: 'Uppsala',
@@ -106,6 +108,48 @@ it('keeps the stored risk when a source fails for a reopened trip', async () => 
   await pressButton('Back');
 
   expect(getTripRows(/assessed 8 Jan 08:20, High risk$/)).toHaveLength(1);
+});
+
+it('keeps the stored risk when one forecast fails for a reopened trip', async () => {
+  const replaceServices = ({ sources }) => {
+    const fetchForecast = (point, options) =>
+      point.lat > UPPSALA_MIN_LAT
+        ? Promise.reject(new SourceError('timeout', 'SMHI did not respond'))
+        : sources.weather.fetchForecast(point, options);
+    return { sources: { ...sources, weather: { ...sources.weather, fetchForecast } } };
+  };
+  await openTripTab({ seed: { trips: [OLD_TRIP] }, replaceServices });
+
+  await openSavedTrip();
+  await pressButton('Back');
+
+  expect(getTripRows(/High risk$/)).toHaveLength(1);
+});
+
+it('raises a stored Low although a source fails for a reopened trip', async () => {
+  const modes = { police: 'error', traffic: buildTrafficMode(SEVERE_ACCIDENT) };
+  await openTripTab({ seed: { trips: [{ ...OLD_TRIP, risk: 'low' }] }, modes });
+
+  await openSavedTrip();
+  await pressButton('Back');
+
+  expect(getTripRows(/Medium risk or higher$/)).toHaveLength(1);
+});
+
+it('keeps the assessment time current while an unchanged trip is open', async () => {
+  await planTrip();
+  await pressButton('Save trip');
+
+  await advanceTime(3 * MINUTE_MS);
+  await pressButton('Back');
+
+  expect(getTripRows(/assessed just now/)).toHaveLength(1);
+});
+
+it('lists a departure that is in the future', async () => {
+  await openTripTab({ seed: { trips: [{ ...OLD_TRIP, departAt: '2027-01-12T07:00:00.000Z' }] } });
+
+  expect(screen.getByText('Departure: Tomorrow 08:00')).toBeOnTheScreen();
 });
 
 it('deletes a trip after a confirmation', async () => {

@@ -14,7 +14,7 @@ import {
   SEVERE_ACCIDENT,
 } from '../../../../test/tripActions';
 import { pressButton, pressControl } from '../../../../test/userActions';
-import { MINUTE_MS, SECOND_MS } from '../../../lib/durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../lib/durations';
 import { LIGHT_COLORS } from '../../../theme';
 
 // The 5-minute interval, plus the minimum delay with which a re-render reschedules a poll.
@@ -63,6 +63,19 @@ describe('the risk badge', () => {
     expect(
       screen.getByText('Checked traffic and police reports: no risk points'),
     ).toBeOnTheScreen();
+  });
+
+  it('is a neutral lower bound when the forecast is in 6 h steps', async () => {
+    await planTrip({ modes: { weather: buildWeatherMode({ intervalHours: 6 }) } });
+
+    expect(screen.getByText('Low risk or higher')).toHaveStyle({ color: LIGHT_COLORS.text });
+    expect(screen.getByText(/^The forecast is rough this far ahead/)).toBeOnTheScreen();
+  });
+
+  it('does not list traffic and police reports as checked abroad', async () => {
+    await planTrip({ devicePlaceName: 'Oslo', toName: 'Drammen' });
+
+    expect(screen.getByText('Checked weather: no risk points')).toBeOnTheScreen();
   });
 
   it('waits and shows progress while forecasts load', async () => {
@@ -124,6 +137,40 @@ describe('an open trip', () => {
     expect(screen.getByText('Traffic could not be updated')).toBeOnTheScreen();
   });
 
+  it('stops being green at the first refresh offline', async () => {
+    const app = await planTrip();
+    await app.setControls({ isConnected: false });
+
+    await advanceTime(TRAFFIC_POLL_DELAY_MS);
+    await settleApp();
+
+    expect(screen.getByText('Low risk or higher')).toBeOnTheScreen();
+  });
+
+  it('shows no risk after hours in the background until the sources respond', async () => {
+    const app = await planTrip();
+    await app.setForeground(false);
+    await advanceTime(3 * HOUR_MS);
+    await app.setControls({ modes: { ...CALM_MODES, traffic: 'hang' } });
+
+    await app.setForeground(true);
+
+    expect(screen.getByText('Checking the route…')).toBeOnTheScreen();
+    expect(screen.queryByText(/^(Low|Best)/)).toBeNull();
+  });
+
+  it('aborts its running requests when it is closed', async () => {
+    const fetchIncidents = jest.fn(() => new Promise(() => {}));
+    await planTrip({
+      replaceServices: ({ sources }) => ({ sources: { ...sources, traffic: { fetchIncidents } } }),
+    });
+
+    await pressButton('Back');
+
+    const [{ signal }] = fetchIncidents.mock.lastCall;
+    expect(signal.aborted).toBe(true);
+  });
+
   it('sends no queued forecast request after it is closed', async () => {
     const app = await planTrip({ toName: 'Kiruna', latencyMs: SECOND_MS });
     await advanceTime(2 * SECOND_MS);
@@ -162,6 +209,23 @@ describe('When to leave', () => {
 
     expect(screen.getAllByRole('radio')).toHaveLength(12);
     expect(screen.getByText('Best at 11:00, which avoids a traffic incident.')).toBeOnTheScreen();
+  });
+
+  it('names no departure while a source fails', async () => {
+    await planTrip({ modes: { ...modes, warnings: 'error' } });
+
+    expect(screen.getByText(/^No departure can be recommended until/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['starts', '2027-03-27T23:30:00.000Z', ['01:00', '03:00', '04:00']],
+    ['ends', '2027-10-30T23:30:00.000Z', ['02:00', '02:00', '03:00']],
+  ])('offers departures one hour apart when summer time %s', async (_, time, expectedTimes) => {
+    await planTrip({ time });
+
+    const labels = screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel);
+
+    expect(labels.slice(1, 4).map((label) => label.slice(0, 5))).toEqual(expectedTimes);
   });
 
   it('replans for a selected departure without a request', async () => {
