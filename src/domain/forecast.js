@@ -58,11 +58,11 @@ export const selectNextHours = (hours, nowMs, hourCount) => {
   });
 };
 
-/** Returns the total of the `hourCount` hours after the current entry; null if a part is missing. */
+/** Returns the total of the `hourCount` hours from the current entry; null if a part is missing. */
 export const getPrecipitationTotalMm = (hours, nowMs, hourCount) => {
-  const intervals = selectNextHours(hours, nowMs, hourCount)
-    .slice(1)
-    .filter(({ precipMm }) => precipMm !== null);
+  const intervals = selectNextHours(hours, nowMs, hourCount - 1).filter(
+    ({ precipMm }) => precipMm !== null,
+  );
   const sumField = (name) => intervals.reduce((sum, hour) => sum + hour[name], 0);
   return sumField('intervalHours') === hourCount ? sumField('precipMm') : null;
 };

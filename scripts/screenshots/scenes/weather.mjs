@@ -67,7 +67,11 @@ export default [
   defineScene('long-press', {
     run: async (app) => {
       await openCard(app, 'Kiruna');
-      await app.page.mouse.click(200, 240, { delay: 900 });
+      await app.page.mouse.move(200, 240);
+      await app.page.mouse.down();
+      await app.page.getByRole('dialog').waitFor();
+      await app.page.mouse.up();
+      await app.waitFor();
     },
   }),
   defineScene('end', { run: (app) => app.scrollDown(3000) }),

@@ -77,9 +77,9 @@ describe('getTemperatureRange', () => {
 
 describe('getPrecipitationTotalMm', () => {
   it.each([
-    ['excludes the interval that ends with the current entry', [9, 1, 2, 9], 3],
-    ['returns null when an amount is missing', [0, 1, null], null],
-    ['returns null when the forecast ends early', [0, 1], null],
+    ['starts with the current entry, as the hourly strip does', [1, 2, 9], 3],
+    ['returns null when an amount is missing', [1, null, 1], null],
+    ['returns null when the forecast ends early', [1], null],
   ])('%s', (_, amountsMm, expectedMm) => {
     const hours = buildHourPoints(
       START_MS,
