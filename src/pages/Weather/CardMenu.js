@@ -47,8 +47,9 @@ const CardMenu = ({ card, cards, selection, onClose }) => {
     navigation.navigate('WeatherPlaceList', { isReordering: true });
   };
 
+  // The back button and the backdrop never discard a typed name, also when pressed twice.
   const requestClose = () =>
-    step === 'rename' && name !== card.name ? setStep('discard') : onClose();
+    name === card.name ? onClose() : setStep(step === 'rename' ? 'discard' : 'rename');
 
   return (
     <Dialog

@@ -71,6 +71,16 @@ it('asks before the back button discards a typed name', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Stugan');
 });
 
+it('keeps a typed name when the back button is pressed twice', async () => {
+  await openMenu();
+  await typeName('Stugan');
+
+  pressAndroidBack();
+  pressAndroidBack();
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Stugan');
+});
+
 it('shows the previous card after a delete', async () => {
   await openMenu();
 
