@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { SECOND_MS } from '../lib/durations';
 import { getEntryAgeMs } from '../store';
@@ -67,9 +68,16 @@ export const toSourceQuery = ({ data: entry, error, isFetching, refetch }) => ({
 
 /**
  * Loads a source while the screen is focused, and cancels the request when the component unmounts.
+ * The result keeps its identity until one of its fields changes.
  *
  * @param {SourceQueryDefinition} definition
  * @returns {SourceQuery}
  */
-export const useSourceQuery = (definition) =>
-  toSourceQuery(useQuery(buildQueryOptions(definition, useIsFocused())));
+export const useSourceQuery = (definition) => {
+  const options = buildQueryOptions(definition, useIsFocused());
+  const { data, error, isFetching, refetch } = useQuery(options);
+  return useMemo(
+    () => toSourceQuery({ data, error, isFetching, refetch }),
+    [data, error, isFetching, refetch],
+  );
+};
