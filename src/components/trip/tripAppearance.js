@@ -27,6 +27,6 @@ export const getRiskAppearance = (risk) => {
       ? { color: 'textSecondary', icon: caveatIcon ?? 'history' }
       : APPEARANCE_BY_LEVEL[risk.level]),
     caveatIcon,
-    labelKey: `trip.risk.${risk.isIncomplete ? 'lowerBounds' : 'titles'}.${risk.level}`,
+    labelKey: `risk.${risk.isIncomplete ? 'lowerBounds' : 'titles'}.${risk.level}`,
   };
 };

@@ -50,7 +50,7 @@ const SavedTripRow = ({ trip, onDelete }) => {
           departureText,
           details,
           translate(labelKey),
-          risk.hasAdvisories && translate('trip.risk.hasAdvisories'),
+          risk.hasAdvisories && translate('risk.hasAdvisories'),
         )}
         onPress={openTrip}
         style={[styles.trip, isStacked ? styles.stacked : styles.columns]}
@@ -63,7 +63,7 @@ const SavedTripRow = ({ trip, onDelete }) => {
           </Text>
         </View>
         <Tag
-          text={translate(`trip.risk.levels.${risk.level}`)}
+          text={translate(`risk.levels.${risk.level}`)}
           icon={caveatIcon}
           color={isOutdated ? 'textSecondary' : color}
         />

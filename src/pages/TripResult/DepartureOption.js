@@ -15,8 +15,8 @@ const DepartureOption = ({ timeText, risk, isBest, isSelected, onPress }) => {
   const label = joinLabels(
     timeText,
     translate(labelKey),
-    risk.hasAdvisories && translate('trip.risk.hasAdvisories'),
-    isBest && translate('trip.departures.best'),
+    risk.hasAdvisories && translate('risk.hasAdvisories'),
+    isBest && translate('departures.best'),
   );
 
   return (
@@ -35,7 +35,7 @@ const DepartureOption = ({ timeText, risk, isBest, isSelected, onPress }) => {
         <View style={styles.line}>
           {caveatIcon && <Icon name={caveatIcon} size={13} color={color} />}
           <Text variant="label" color={color}>
-            {translate(`trip.risk.levels.${risk.level}`)}
+            {translate(`risk.levels.${risk.level}`)}
           </Text>
         </View>
       </View>

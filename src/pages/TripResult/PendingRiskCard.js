@@ -14,8 +14,8 @@ const PendingRiskCard = ({ forecastQueries }) => {
   ).length;
   const progressText =
     loadedCount < totalCount
-      ? translate('trip.risk.forecastProgress', { loaded: loadedCount, total: totalCount })
-      : translate('trip.risk.waitingForReports');
+      ? translate('risk.forecastProgress', { loaded: loadedCount, total: totalCount })
+      : translate('risk.waitingForReports');
 
   return (
     <Card style={styles.card}>
@@ -23,7 +23,7 @@ const PendingRiskCard = ({ forecastQueries }) => {
         <IconBadge icon="timer-sand" size={42} />
         <View style={styles.texts}>
           <Text variant="cardTitle" role="heading">
-            {translate('trip.risk.pending')}
+            {translate('risk.pending')}
           </Text>
           <Text variant="caption" color="textSecondary">
             {progressText}

@@ -19,8 +19,8 @@ const RiskCard = ({ assessment, description }) => {
   const risk = summarizeRisk(assessment);
   const notes = [
     ...warningTexts,
-    advisoryLines.length > 0 && translate('trip.risk.hasAdvisories'),
-    risk.isIncomplete && translate('trip.risk.incomplete'),
+    advisoryLines.length > 0 && translate('risk.hasAdvisories'),
+    risk.isIncomplete && translate('risk.incomplete'),
   ].filter(Boolean);
 
   const renderLine = (line, iconColor) => (

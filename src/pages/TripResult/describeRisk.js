@@ -42,7 +42,7 @@ const describeWarning = ({ level, title }, { translate, language }) =>
 const describeWeather = ({ hour, town, passingTimeMs }, { translate, formatters, departAtMs }) => {
   const type = NAMED_PRECIPITATION_TYPES.includes(hour.precipType) ? hour.precipType : 'other';
   return {
-    type: translate(`trip.risk.precipitationTypes.${type}`),
+    type: translate(`risk.precipitationTypes.${type}`),
     temperature: formatters.formatTemperature(hour.tempC),
     wind: formatters.formatWindSpeed(hour.windMs),
     precipitation: formatters.formatPrecipitation(hour.precipMmH),
@@ -59,7 +59,7 @@ const describeFinding = ({ key, code, points, incident, event, sample }, context
     points,
     incident,
     event,
-    text: context.translate(`trip.risk.findings.${code}`, values),
+    text: context.translate(`risk.findings.${code}`, values),
   });
   if (incident) {
     return createLine(getTrafficIncidentIcon(incident), {
@@ -80,8 +80,8 @@ const describeFinding = ({ key, code, points, incident, event, sample }, context
 const describeGap = ({ code, source, status, sampleCount, share }, { translate, formatters }) => ({
   key: source ?? code,
   icon: 'help-circle-outline',
-  text: translate(`trip.risk.gaps.${status ?? code}`, {
-    source: source && translate(`trip.risk.sourceTitles.${source}`),
+  text: translate(`risk.gaps.${status ?? code}`, {
+    source: source && translate(`risk.sourceTitles.${source}`),
     count: sampleCount,
     share: formatters.formatPercent(share * 100),
   }),
@@ -92,9 +92,9 @@ const describeZeroScore = (coverageGaps, { translate }) => {
     ({ code, source }) => UNCHECKED_SOURCES_BY_GAP_CODE[code] ?? source,
   );
   const checkedSources = SCORED_SOURCES.filter((name) => !uncheckedSources.includes(name)).map(
-    (name) => translate(`trip.risk.sources.${name}`),
+    (name) => translate(`risk.sources.${name}`),
   );
-  const text = translate('trip.risk.zeroScore', { sources: joinList(checkedSources, translate) });
+  const text = translate('risk.zeroScore', { sources: joinList(checkedSources, translate) });
   return checkedSources.length > 0 ? [{ key: 'zeroScore', icon: 'check', text }] : [];
 };
 

@@ -1,6 +1,7 @@
 export { default as browser } from './browser';
 export { default as common } from './common';
 export { default as conditions } from './conditions';
+export { default as departures } from './departures';
 export { default as detail } from './detail';
 export { default as errors } from './errors';
 export { default as eventList } from './eventList';
@@ -12,6 +13,7 @@ export { default as now } from './now';
 export { default as onboarding } from './onboarding';
 export { default as placeSearch } from './placeSearch';
 export { default as privacy } from './privacy';
+export { default as risk } from './risk';
 export { default as settings } from './settings';
 export { default as source } from './source';
 export { default as storage } from './storage';
