@@ -32,22 +32,16 @@ export const isPointInRegion = ({ lat, lon }, region) =>
   Math.abs(lat - region.lat) <= region.latDelta / 2 &&
   Math.abs(lon - region.lon) <= region.lonDelta / 2;
 
-// The part of the viewport that neither the controls nor a sheet cover, in fractions of its size.
-const UNCOVERED_AREA = { northOffset: 0.18, height: 0.28, width: 0.7 };
+// From the centre of the viewport to the area between the controls and a sheet, of its height.
+const UNCOVERED_AREA_OFFSET_FACTOR = 0.18;
 
 /**
- * Returns `region` panned so that `point` is between the controls and a sheet, or null when it is
- * there already. The halved `latDelta` lets `lonDelta` alone set the zoom, which keeps the clusters.
+ * Returns `region` panned so that `point` is between the controls and a sheet. The halved
+ * `latDelta` lets `lonDelta` alone set the zoom, which keeps the clusters.
  */
-export const getRegionRevealingPoint = (point, { lat, lon, latDelta, lonDelta }) => {
-  const latOffset = latDelta * UNCOVERED_AREA.northOffset;
-  const uncoveredRegion = {
-    lat: lat + latOffset,
-    lon,
-    latDelta: latDelta * UNCOVERED_AREA.height,
-    lonDelta: lonDelta * UNCOVERED_AREA.width,
-  };
-  return isPointInRegion(point, uncoveredRegion)
-    ? null
-    : { lat: point.lat - latOffset, lon: point.lon, latDelta: latDelta / 2, lonDelta };
-};
+export const getRegionRevealingPoint = ({ lat, lon }, { latDelta, lonDelta }) => ({
+  lat: lat - latDelta * UNCOVERED_AREA_OFFSET_FACTOR,
+  lon,
+  latDelta: latDelta / 2,
+  lonDelta,
+});

@@ -1,8 +1,8 @@
-import { useImperativeHandle, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import NativeMapView, { PROVIDER_DEFAULT, PROVIDER_GOOGLE } from 'react-native-maps';
 
-import { fromNativeRegion, toNativeRegion } from './mapView/coordinates';
+import { fromNativeRegion, toCornerCoordinates, toNativeRegion } from './mapView/coordinates';
 import { createGoogleMapStyle } from './mapView/createGoogleMapStyle';
 import NativeMarker from './mapView/NativeMarker';
 import NativeShapes from './mapView/NativeShapes';
@@ -56,21 +56,33 @@ export const createMapView = ({ hasGoogleMapsKey }) => {
     );
 
     const moveToRegion = (region, { isAnimated }) => {
-      if (isReadyRef.current) {
-        mapRef.current.animateToRegion(toNativeRegion(region), isAnimated ? MOVE_DURATION_MS : 0);
-      } else {
+      if (!isReadyRef.current) {
         // The native map ignores camera commands until it is ready.
         pendingRegionRef.current = region;
+      } else if (isAnimated) {
+        mapRef.current.animateToRegion(toNativeRegion(region), MOVE_DURATION_MS);
+      } else {
+        // Google Maps for iOS drops an `animateToRegion` of 0 ms while it centres a pressed marker.
+        mapRef.current.fitToCoordinates(toCornerCoordinates(region), { animated: false });
       }
     };
     useImperativeHandle(ref, () => ({ moveToRegion }));
 
+    // Android reports readiness again whenever the map's screen is reattached.
     const handleMapReady = () => {
       isReadyRef.current = true;
       if (pendingRegionRef.current) {
         moveToRegion(pendingRegionRef.current, { isAnimated: false });
+        pendingRegionRef.current = null;
       }
     };
+
+    // The markers receive a stable callback, so that a new `onMarkerPress` re-renders none of them.
+    const onMarkerPressRef = useRef(onMarkerPress);
+    useEffect(() => {
+      onMarkerPressRef.current = onMarkerPress;
+    }, [onMarkerPress]);
+    const handleMarkerPress = useCallback((id) => onMarkerPressRef.current?.(id), []);
 
     const handlePress = ({ nativeEvent }) => {
       // The press event of a marker bubbles to the map.
@@ -80,7 +92,8 @@ export const createMapView = ({ hasGoogleMapsKey }) => {
     };
 
     return (
-      <View style={[style, !isInteractive && styles.inert]}>
+      // No native marker exposes a label, so a screen reader would stop at each and read nothing.
+      <View aria-hidden style={[style, !isInteractive && styles.inert]}>
         <NativeMapView
           ref={mapRef}
           style={StyleSheet.absoluteFill}
@@ -112,7 +125,7 @@ export const createMapView = ({ hasGoogleMapsKey }) => {
               key={marker.id}
               marker={marker}
               colorScheme={colorScheme}
-              onPress={onMarkerPress}
+              onPress={handleMarkerPress}
             />
           ))}
         </NativeMapView>

@@ -26,7 +26,7 @@ const ClusterMap = ({ items, camera, selection = undefined, onSelect, onDeselect
   const { MapView } = useNativeComponents();
   const { colors, mode } = useAppTheme();
   const { width } = useWindowDimensions();
-  const { mapRef, initialRegion, region, setRegion, moveToRegion } = camera;
+  const { mapKey, mapRef, initialRegion, region, setRegion, moveToRegion } = camera;
 
   const index = useMemo(() => createClusterIndex(items), [items]);
   const clusters = useMemo(() => index.findClusters(region, width), [index, region, width]);
@@ -39,10 +39,8 @@ const ClusterMap = ({ items, camera, selection = undefined, onSelect, onDeselect
   const selectCluster = (cluster) => {
     const kind = cluster.count === 1 ? 'item' : 'cluster';
     onSelect({ kind, cluster, items: sortItemsNewestFirst(index.listClusterItems(cluster)) });
-    const revealingRegion = getRegionRevealingPoint(cluster, region);
-    if (revealingRegion) {
-      moveToRegion(revealingRegion);
-    }
+    // Google Maps for iOS centres every pressed marker, where the sheet can cover it.
+    moveToRegion(getRegionRevealingPoint(cluster, region));
   };
 
   const handleMarkerPress = (markerId) => {
@@ -62,6 +60,7 @@ const ClusterMap = ({ items, camera, selection = undefined, onSelect, onDeselect
 
   return (
     <MapView
+      key={mapKey}
       ref={mapRef}
       initialRegion={initialRegion}
       markers={markers}
@@ -78,6 +77,7 @@ const ClusterMap = ({ items, camera, selection = undefined, onSelect, onDeselect
 ClusterMap.propTypes = {
   items: mapItemsPropType.isRequired,
   camera: PropTypes.shape({
+    mapKey: PropTypes.string,
     mapRef: PropTypes.shape({}).isRequired,
     initialRegion: regionPropType.isRequired,
     region: regionPropType.isRequired,

@@ -61,11 +61,17 @@ const MapPage = () => {
     runAction(value);
   };
 
+  // React Native flattens a layout-only view unless it is `aria-hidden` or not `collapsable`. A change
+  // between the two would reattach its children, for which Android recreates the native map.
   return (
     <View style={styles.fill}>
       {hasMap && (
         // The map stays mounted below the list, and so keeps its viewport.
-        <View aria-hidden={isListShown || isFilterOpen} style={StyleSheet.absoluteFill}>
+        <View
+          aria-hidden={isListShown || isFilterOpen}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
           <ClusterMap
             items={deferredItems}
             camera={camera}
@@ -77,6 +83,7 @@ const MapPage = () => {
       )}
       <View
         aria-hidden={isFilterOpen}
+        collapsable={false}
         style={[
           styles.fill,
           { paddingTop: insets.top },

@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { LOCAL_RADIUS_M } from '../../domain/distance';
@@ -8,33 +7,35 @@ import { useReducedMotion } from '../../hooks';
 
 const getPlaceRegion = (place) => (place ? getRegionAround(place, LOCAL_RADIUS_M) : SWEDEN_REGION);
 
-/** Opens the map on `place`, and moves it there again when the place becomes another town. */
+const createViewport = (place, mapKey, { width, height }) => {
+  const initialRegion = getPlaceRegion(place);
+  // Apple Maps reports no region before the first movement, so the first one is an estimate.
+  const region = { ...initialRegion, latDelta: initialRegion.latDelta * (height / width) };
+  return { mapKey, initialRegion, region };
+};
+
+/**
+ * Opens the map on `place`. When the place becomes another town, a new `mapKey` mounts the map
+ * there. A camera command could be lost, because Android recreates the map of a reattached tab.
+ */
 export const useMapCamera = (place) => {
   const mapRef = useRef(null);
   const isMotionReduced = useReducedMotion();
-  const isFocused = useIsFocused();
-  const { width, height } = useWindowDimensions();
-  const [initialRegion] = useState(() => getPlaceRegion(place));
-  // Apple Maps reports no region before the first movement, so the first viewport is an estimate.
-  const [region, setRegion] = useState({
-    ...initialRegion,
-    latDelta: initialRegion.latDelta * (height / width),
-  });
+  const windowSize = useWindowDimensions();
+  const placeKey = place ? `${place.name}, ${place.municipality ?? place.countryCode}` : undefined;
+  const [viewport, setViewport] = useState(() => createViewport(place, placeKey, windowSize));
+  if (placeKey && placeKey !== viewport.mapKey) {
+    setViewport(createViewport(place, placeKey, windowSize));
+  }
 
-  const moveToRegion = (nextRegion, { isAnimated = !isMotionReduced } = {}) =>
-    mapRef.current?.moveToRegion(nextRegion, { isAnimated });
-  const moveToPlace = (nextPlace, options) => moveToRegion(getPlaceRegion(nextPlace), options);
+  const moveToRegion = (region) =>
+    mapRef.current?.moveToRegion(region, { isAnimated: !isMotionReduced });
 
-  // A hidden tab's native map is detached, so the move waits for focus.
-  const placeKey = place && `${place.name}, ${place.municipality ?? place.countryCode}`;
-  const shownPlaceKeyRef = useRef(placeKey);
-  const jumpToPlace = useEffectEvent(() => moveToPlace(place, { isAnimated: false }));
-  useEffect(() => {
-    if (isFocused && placeKey && placeKey !== shownPlaceKeyRef.current) {
-      shownPlaceKeyRef.current = placeKey;
-      jumpToPlace();
-    }
-  }, [isFocused, placeKey]);
-
-  return { mapRef, initialRegion, region, setRegion, moveToRegion, moveToPlace };
+  return {
+    ...viewport,
+    mapRef,
+    setRegion: (region) => setViewport((previous) => ({ ...previous, region })),
+    moveToRegion,
+    moveToPlace: (nextPlace) => moveToRegion(getPlaceRegion(nextPlace)),
+  };
 };

@@ -1,4 +1,9 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  fireEvent,
+  isHiddenFromAccessibility,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 import NativeMapView, { Circle, Marker, Polygon, Polyline } from 'react-native-maps';
@@ -20,6 +25,10 @@ jest.mock('react-native-maps', () => {
 
 const REGION = { lat: 59, lon: 18, latDelta: 1, lonDelta: 2 };
 const NATIVE_REGION = { latitude: 59, longitude: 18, latitudeDelta: 1, longitudeDelta: 2 };
+const NATIVE_CORNERS = [
+  { latitude: 58.5, longitude: 17 },
+  { latitude: 59.5, longitude: 19 },
+];
 const POINTS = [
   { lat: 59, lon: 18 },
   { lat: 60, lon: 17 },
@@ -53,10 +62,12 @@ const renderMap = (props, { hasGoogleMapsKey = true, isReady = true } = {}) => {
 const layOutMarker = () => fireEvent(screen.UNSAFE_getByType(MapMarkerIcon.type), 'layout');
 
 let animateToRegion;
+let fitToCoordinates;
 let redrawMarker;
 
 beforeEach(() => {
   animateToRegion = jest.spyOn(NativeMapView.prototype, 'animateToRegion').mockImplementation();
+  fitToCoordinates = jest.spyOn(NativeMapView.prototype, 'fitToCoordinates').mockImplementation();
   redrawMarker = jest.spyOn(Marker.prototype, 'redraw').mockImplementation();
 });
 
@@ -110,26 +121,42 @@ describe('region', () => {
     expect(onRegionChange).toHaveBeenCalledWith(REGION);
   });
 
-  it.each([
-    [true, 400],
-    [false, 0],
-  ])('with isAnimated %s, moves in %d ms', (isAnimated, durationMs) => {
+  it('animates a move with isAnimated', () => {
     const ref = createRef();
     renderMap({ ref });
-    ref.current.moveToRegion(REGION, { isAnimated });
+    ref.current.moveToRegion(REGION, { isAnimated: true });
 
-    expect(animateToRegion).toHaveBeenCalledWith(NATIVE_REGION, durationMs);
+    expect(animateToRegion).toHaveBeenCalledWith(NATIVE_REGION, 400);
+  });
+
+  it('jumps without isAnimated', () => {
+    const ref = createRef();
+    renderMap({ ref });
+    ref.current.moveToRegion(REGION, { isAnimated: false });
+
+    expect(fitToCoordinates).toHaveBeenCalledWith(NATIVE_CORNERS, { animated: false });
   });
 
   it('defers a move until the map is ready', () => {
     const ref = createRef();
     renderMap({ ref }, { isReady: false });
-    ref.current.moveToRegion(REGION, { isAnimated: true });
-    expect(animateToRegion).not.toHaveBeenCalled();
+    ref.current.moveToRegion(REGION, { isAnimated: false });
+    expect(fitToCoordinates).not.toHaveBeenCalled();
 
     fireMapEvent('mapReady');
 
-    expect(animateToRegion).toHaveBeenCalledWith(NATIVE_REGION, 0);
+    expect(fitToCoordinates).toHaveBeenCalledWith(NATIVE_CORNERS, { animated: false });
+  });
+
+  it('does not repeat a deferred move when the map is reattached', () => {
+    const ref = createRef();
+    renderMap({ ref }, { isReady: false });
+    ref.current.moveToRegion(REGION, { isAnimated: false });
+
+    fireMapEvent('mapReady');
+    fireMapEvent('mapReady');
+
+    expect(fitToCoordinates).toHaveBeenCalledTimes(1);
   });
 
   it('is fixed when isInteractive is false', () => {
@@ -143,12 +170,29 @@ describe('region', () => {
 });
 
 describe('markers', () => {
-  it('calls onMarkerPress with the id', () => {
+  it('calls the latest onMarkerPress with the id', () => {
     const onMarkerPress = jest.fn();
-    renderMap({ markers: [MARKER], onMarkerPress });
-    fireEvent.press(screen.getByLabelText('3 events'));
+    const { updateProps } = renderMap({ markers: [MARKER], onMarkerPress: jest.fn() });
+    updateProps({ onMarkerPress });
+    fireEvent.press(screen.UNSAFE_getByType(Marker));
 
     expect(onMarkerPress).toHaveBeenCalledWith('marker-1');
+  });
+
+  it('does not re-render for a new onMarkerPress', () => {
+    const { updateProps } = renderMap({ markers: [MARKER], onMarkerPress: jest.fn() });
+    const renderMarker = jest.spyOn(Marker.prototype, 'render');
+    updateProps({ onMarkerPress: jest.fn() });
+
+    expect(renderMarker).not.toHaveBeenCalled();
+  });
+
+  it('is hidden from screen readers', () => {
+    renderMap({ markers: [MARKER] });
+
+    expect(isHiddenFromAccessibility(screen.getByText('3', { includeHiddenElements: true }))).toBe(
+      true,
+    );
   });
 
   it.each([

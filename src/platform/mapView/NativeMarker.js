@@ -14,7 +14,7 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
  * marker flickers; with it off from the start, the bitmap can be blank. So it is on until the first
  * layout, and later changes call `redraw`.
  */
-const NativeMarker = ({ marker, colorScheme, onPress = undefined }) => {
+const NativeMarker = ({ marker, colorScheme, onPress }) => {
   const markerRef = useRef(null);
   const [hasLayout, setHasLayout] = useState(false);
   const { color, contentColor, icon, count, size, isSelected } = marker;
@@ -33,10 +33,7 @@ const NativeMarker = ({ marker, colorScheme, onPress = undefined }) => {
       anchor={CENTER_ANCHOR}
       zIndex={getMarkerZIndex(marker)}
       tracksViewChanges={!hasLayout}
-      accessible
-      accessibilityRole={onPress ? 'button' : 'image'}
-      accessibilityLabel={marker.accessibilityLabel}
-      onPress={() => onPress?.(marker.id)}
+      onPress={() => onPress(marker.id)}
     >
       <MapMarkerIcon
         marker={marker}
@@ -50,7 +47,7 @@ const NativeMarker = ({ marker, colorScheme, onPress = undefined }) => {
 NativeMarker.propTypes = {
   marker: markerPropType.isRequired,
   colorScheme: colorSchemePropType.isRequired,
-  onPress: PropTypes.func,
+  onPress: PropTypes.func.isRequired,
 };
 
 export default memo(NativeMarker);

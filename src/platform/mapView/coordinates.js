@@ -6,6 +6,11 @@ export const toNativeRegion = (region) => ({
   longitudeDelta: region.lonDelta,
 });
 
+export const toCornerCoordinates = ({ lat, lon, latDelta, lonDelta }) => [
+  toCoordinate({ lat: lat - latDelta / 2, lon: lon - lonDelta / 2 }),
+  toCoordinate({ lat: lat + latDelta / 2, lon: lon + lonDelta / 2 }),
+];
+
 export const fromNativeRegion = ({ latitude, longitude, latitudeDelta, longitudeDelta }) => ({
   lat: latitude,
   lon: longitude,

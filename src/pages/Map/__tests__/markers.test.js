@@ -21,6 +21,11 @@ const panToRegion = async (region) => {
   fireEvent(screen.getByTestId('map-view'), 'regionChange', region);
   await settleApp();
 };
+const selectPlaceOnNowTab = async (placeName) => {
+  await pressTab('Now');
+  await pressButton('Göteborg, change place');
+  await selectPlace(placeName);
+};
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -39,10 +44,27 @@ describe('viewport', () => {
 
   it('follows a place chosen on another tab', async () => {
     await renderMapTab(createEventsInTwoCities);
-    await pressTab('Now');
-    await pressButton('Göteborg, change place');
-    await selectPlace('Malmö');
+    await selectPlaceOnNowTab('Malmö');
 
+    await pressTab('Map');
+
+    expect(listMarkerLabels()).toEqual(['Theft, Malmö']);
+  });
+
+  it('mounts the map on a place chosen on another tab', async () => {
+    await renderMapTab(createEventsInTwoCities);
+    await selectPlaceOnNowTab('Malmö');
+
+    await pressTab('Map');
+
+    expect(screen.getByTestId('map-view').props.initialRegion.lat).toBeCloseTo(MALMO.lat, 1);
+  });
+
+  it('is unchanged after a visit to another tab', async () => {
+    await renderMapTab(createEventsInTwoCities);
+    await panToRegion(getRegionAround(MALMO, 25_000));
+
+    await pressTab('Now');
     await pressTab('Map');
 
     expect(listMarkerLabels()).toEqual(['Theft, Malmö']);
