@@ -1,4 +1,4 @@
-import { getDistanceM } from './distance';
+import { getDistanceM, LOCAL_RADIUS_M } from './distance';
 import { getPoliceCategory, POLICE_CATEGORIES } from './policeEvents';
 import { TRAFFIC_CATEGORIES } from './trafficIncidents';
 import { HOUR_MS } from '../lib/durations';
@@ -104,15 +104,27 @@ export const countItemsByType = (items) =>
     return countByType;
   }, {});
 
+/** Returns the kind of area that the position of `item` stands for, or null when it is exact. */
+export const getItemPrecision = ({ layer, record }) =>
+  ({ police: record.locationPrecision, news: 'municipality', traffic: null })[layer];
+
+const isArticle = ({ layer }) => layer === 'news';
+
 export const sortItemsNewestFirst = (items) =>
   [...items].sort((first, second) => second.startMs - first.startMs);
+
+/** Sorts newest first, with the articles last: a town has many more of them than of events. */
+export const sortClusterItems = (items) =>
+  sortItemsNewestFirst(items).sort((first, second) => isArticle(first) - isArticle(second));
+
+// An article or a county-wide event did not happen at its position, so the local events precede it.
+const getSortDistanceM = (item) =>
+  isArticle(item) || getItemPrecision(item) === 'county'
+    ? Math.max(item.distanceM, LOCAL_RADIUS_M)
+    : item.distanceM;
 
 /** Returns copies of `items` with `distanceM` from `point`. Items at one position are newest first. */
 export const sortItemsNearestFirst = (items, point) =>
   sortItemsNewestFirst(items)
     .map((item) => ({ ...item, distanceM: getDistanceM(point, item) }))
-    .sort((first, second) => first.distanceM - second.distanceM);
-
-/** Returns the kind of area that the position of `item` stands for, or null when it is exact. */
-export const getItemPrecision = ({ layer, record }) =>
-  ({ police: record.locationPrecision, news: 'municipality', traffic: null })[layer];
+    .sort((first, second) => getSortDistanceM(first) - getSortDistanceM(second));

@@ -19,7 +19,7 @@ it('check 5: switching Police off removes its markers, and the news and traffic 
       }),
     ],
   }));
-  const otherLabels = ['E6 · Roadworks, Kungälv', 'National news, Kungsbacka'];
+  const otherLabels = ['E6 · Roadworks, Kungälv', 'Ny cykelbro invigd, Kungsbacka'];
   expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(3);
   expect(listMarkerLabels()).toEqual([...otherLabels, 'Theft, Göteborg']);
 

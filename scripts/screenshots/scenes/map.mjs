@@ -68,6 +68,12 @@ export default [
   createScene('sheet-filter', (app) => app.pressKey('map.filter')),
   createScene('list', (app) => app.pressKey('map.showList')),
   createScene('list-only', undefined, { hasMap: false, config: { trafikverketApiKey: '' } }),
+  createScene('list-loading', undefined, { hasMap: false, ...withModes('hang') }),
+  createScene('list-failed', undefined, { hasMap: false, ...withModes('error') }),
+  createScene('list-offline', undefined, {
+    hasMap: false,
+    ...withControls({ isConnected: false }),
+  }),
   createScene('loading', undefined, withModes('hang')),
   createScene('failed', undefined, withControls({ modes: { traffic: 'error' } })),
   createScene('no-layers', (app) => hideLayers(app, ['police', 'news', 'traffic'])),

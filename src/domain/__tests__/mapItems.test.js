@@ -130,6 +130,21 @@ describe('sortItemsNearestFirst', () => {
 
     expect(sortedItems.map(({ record }) => record.id)).toEqual([2, 1, 0]);
   });
+
+  it.each([
+    ['an article', { articles: [buildLocatedArticle({ lat: 57, lon: 12 })] }],
+    [
+      'a county-wide event',
+      { policeEvents: [buildPoliceEvent({ lat: 57, lon: 12, locationPrecision: 'county' })] },
+    ],
+  ])('sorts %s at the point between a local and a distant incident', (_description, records) => {
+    const incidents = [57.1, 58].map((lat) => buildTrafficIncident({ id: `${lat}`, lat, lon: 12 }));
+    const items = createMapItems({ ...records, incidents });
+
+    const sortedItems = sortItemsNearestFirst(items, { lat: 57, lon: 12 });
+
+    expect(sortedItems.map(({ lat }) => lat)).toEqual([57.1, 57, 58]);
+  });
 });
 
 describe('getLastWindowChangeMs', () => {

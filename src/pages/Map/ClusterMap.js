@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AREA_RADIUS_M } from '../../components';
 import { regionPropType } from '../../components/mapViewPropTypes';
 import { createClusterIndex } from '../../domain/mapClusters';
-import { getItemPrecision, sortItemsNewestFirst } from '../../domain/mapItems';
+import { getItemPrecision, sortClusterItems } from '../../domain/mapItems';
 import { getRegionRevealingPoint } from '../../domain/mapRegion';
 import { useAppTheme, useNativeComponents } from '../../hooks';
 import { mapItemsPropType } from './propTypes';
@@ -38,7 +38,7 @@ const ClusterMap = ({ items, camera, selection = undefined, onSelect, onDeselect
 
   const selectCluster = (cluster) => {
     const kind = cluster.count === 1 ? 'item' : 'cluster';
-    onSelect({ kind, cluster, items: sortItemsNewestFirst(index.listClusterItems(cluster)) });
+    onSelect({ kind, cluster, items: sortClusterItems(index.listClusterItems(cluster)) });
     // Google Maps for iOS centres every pressed marker, where the sheet can cover it.
     moveToRegion(getRegionRevealingPoint(cluster, region));
   };

@@ -31,16 +31,18 @@ const ItemSummary = ({ item, onClose }) => {
         subtitle={joinDetails(source, time)}
         onClose={onClose}
       />
-      <Text numberOfLines={4} style={styles.summary}>
-        {summary}
-      </Text>
+      {Boolean(summary) && (
+        <Text numberOfLines={4} style={styles.summary}>
+          {summary}
+        </Text>
+      )}
       {tag && (
         <View style={styles.tags}>
           <Tag text={tag.text} color={tag.color} />
         </View>
       )}
       {Boolean(placeName) && (
-        <Footnote icon="map-marker-outline" text={joinDetails(placeName, note)} />
+        <Footnote icon="map-marker-outline" text={note ? `${placeName}\n${note}` : placeName} />
       )}
       <Button
         label={localization.translate('map.openDetail')}

@@ -13,7 +13,10 @@ const MIN_AREA_DISTANCE_M = 3000;
 const MapItemRow = ({ item }) => {
   const navigation = useNavigation();
   const { formatDistance, formatRelativeTime } = useFormatters();
-  const { icon, title, placeName, summary, route } = describeMapItem(item, useTranslation());
+  const { icon, title, source, placeName, summary, route } = describeMapItem(
+    item,
+    useTranslation(),
+  );
   const time = useClockValue((nowMs) => formatRelativeTime(item.startMs, nowMs));
   const precision = getItemPrecision(item);
   // The distance to a county's centre, or to the centre of the user's own town, says nothing.
@@ -27,7 +30,11 @@ const MapItemRow = ({ item }) => {
       color={item.layer}
       title={title}
       trailingText={time}
-      description={joinDetails(hasDistance && formatDistance(item.distanceM), placeName, summary)}
+      description={joinDetails(
+        hasDistance && formatDistance(item.distanceM),
+        placeName,
+        summary ?? source,
+      )}
       onPress={() => navigation.navigate(...route)}
     />
   );

@@ -35,13 +35,13 @@ const describeTrafficIncident = (incident, { language, translate }) => ({
   route: ['TrafficIncidentDetail', { incident }],
 });
 
-// GDELT sends no text of an article, so its headline is the summary.
+// GDELT sends no text of an article, so it has no summary.
 const describeArticle = (article, { translate }) => ({
   icon: ARTICLE_ICON,
-  title: translate(`now.newsTitles.${article.scope}`),
+  title: article.title,
   source: article.domain,
   placeName: article.placeName,
-  summary: article.title,
+  summary: null,
   note: translate('detail.areaNote.article'),
   tag: null,
   route: ['ArticleDetail', { article }],

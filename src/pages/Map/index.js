@@ -1,9 +1,9 @@
 import { useDeferredValue, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isPointInRegion, SWEDEN_REGION } from '../../domain/mapRegion';
-import { useActivePlace, useAppTheme, useNativeComponents } from '../../hooks';
+import { useActivePlace, useAppTheme, useIsStackedLayout, useNativeComponents } from '../../hooks';
 import ClusterItemList from './ClusterItemList';
 import ClusterMap from './ClusterMap';
 import FilterForm from './FilterForm';
@@ -18,8 +18,8 @@ import { useMapItems } from './useMapItems';
 import { useMapNotices } from './useMapNotices';
 import { useMapSheet } from './useMapSheet';
 
-// A long list opens at this height, which leaves its marker visible, and can be dragged higher.
-const CLUSTER_SNAP_POINTS = ['48%'];
+// A cluster's list leaves its marker visible, except with large text, which needs the full height.
+const CLUSTER_SHEET_HEIGHT_FACTOR = 0.48;
 
 /** `region` is null for the list, which has no viewport. */
 const getEmptyReason = (items, region) => {
@@ -32,6 +32,8 @@ const getEmptyReason = (items, region) => {
 const MapPage = () => {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isStacked = useIsStackedLayout();
+  const clusterSheetHeight = useWindowDimensions().height * CLUSTER_SHEET_HEIGHT_FACTOR;
   const hasMap = Boolean(useNativeComponents().MapView);
   const [isListShown, setIsListShown] = useState(!hasMap);
   const { place } = useActivePlace();
@@ -98,6 +100,7 @@ const MapPage = () => {
         {isListShown ? (
           <MapList
             items={deferredItems}
+            windowH={filter.windowH}
             notices={notices}
             place={place ?? undefined}
             onShowMap={hasMap ? () => setIsListShown(false) : undefined}
@@ -114,8 +117,8 @@ const MapPage = () => {
         <Sheet
           key={key}
           isOpen={isOpen}
-          hasBackdrop={content.kind === 'filter'}
-          snapPoints={content.kind === 'cluster' ? CLUSTER_SNAP_POINTS : undefined}
+          isModal={content.kind === 'filter'}
+          maxHeight={content.kind === 'cluster' && !isStacked ? clusterSheetHeight : undefined}
           onRequestClose={closeSheet}
           onClosed={removeSheet}
         >

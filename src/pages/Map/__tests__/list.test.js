@@ -28,6 +28,12 @@ describe('list view', () => {
     expect(listRowTitles()).toEqual(['E6 · Roadworks', 'Theft']);
   });
 
+  it('states the count, the time window and the origin of the distances', async () => {
+    await openList();
+
+    expect(screen.getByText('2 events · Last 24 h · Distances from Göteborg')).toBeOnTheScreen();
+  });
+
   it('sorts newest first', async () => {
     await openList();
 

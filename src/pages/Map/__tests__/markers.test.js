@@ -1,7 +1,9 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
 import { BackHandler } from 'react-native';
 
+import { buildNewsArticle } from '../../../../test/fixtures/news';
 import { buildPoliceEvent } from '../../../../test/fixtures/police';
 import { buildTrafficIncident } from '../../../../test/fixtures/traffic';
 import { settleApp } from '../../../../test/renderApp';
@@ -124,6 +126,20 @@ describe('clusters', () => {
     expect(listMarkerLabels()).toEqual(['Theft, Göteborg', 'Theft, Mölndal']);
   });
 
+  it('lists an event before a newer article', async () => {
+    await renderMapTab(() => {
+      const event = buildPoliceEvent();
+      const { lat, lon } = event;
+      const article = buildNewsArticle({ lat, lon, seenAt: new Date().toISOString() });
+      return { policeEvents: [event], articles: [article] };
+    });
+
+    await pressButton(/^2 events/);
+
+    const [firstRow] = screen.getAllByRole('button', { name: /^(Theft|Ny cykelbro invigd), / });
+    expect(firstRow).toHaveAccessibleName(/^Theft/);
+  });
+
   it('lists the events of a cluster that cannot split', async () => {
     await renderMapTab(() => ({
       policeEvents: [buildPoliceEvent(), buildPoliceEvent({ id: 2, type: 'Brand' })],
@@ -184,6 +200,16 @@ describe('marker sheet', () => {
     await pressElement(getElement());
 
     expect(queryDetailButton()).toBeNull();
+  });
+
+  it('closes after its opening animation when the request came before that', async () => {
+    await openTheftSheet();
+    await pressButton('Close');
+    const closeSheet = jest.spyOn(BottomSheet.prototype, 'close');
+
+    act(() => screen.UNSAFE_getByType(BottomSheet).props.onChange(0));
+
+    expect(closeSheet).toHaveBeenCalledTimes(1);
   });
 
   it('consumes the Android back button and closes', async () => {

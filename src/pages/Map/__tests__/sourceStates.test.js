@@ -62,7 +62,7 @@ describe('notices', () => {
   it('offer all of Sweden when the viewport is empty', async () => {
     await renderMapTab(() => ({ policeEvents: [buildPoliceEvent()] }), { devicePlaceName: 'Oslo' });
 
-    await pressButton('Nothing here – Show Sweden');
+    await pressButton('Nothing reported here – Show Sweden');
 
     expect(listMarkerLabels()).toEqual(['Theft, Göteborg']);
   });
