@@ -8,7 +8,7 @@ import {
   trafficIncidentPropType,
 } from '../propTypes';
 
-const riskLevelPropType = PropTypes.oneOf(RISK_LEVELS);
+export const riskLevelPropType = PropTypes.oneOf(RISK_LEVELS);
 const endpointFields = { from: placePropType.isRequired, to: placePropType.isRequired };
 const recordFields = { incident: trafficIncidentPropType, event: policeEventPropType };
 

@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
 import { Animated, StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { weatherSamplesPropType } from '../../components/trip/propTypes';
 import { useAppTheme } from '../../hooks';
@@ -7,6 +8,7 @@ import { getTemperatureColor } from '../../theme';
 
 const MIN_HEIGHT = 4;
 const MAX_HEIGHT = 18;
+const BAR_GAP = 1;
 const FRAME_MARGIN = 4;
 
 /** The whole route in miniature, with a frame around the part that the scrolling chart shows. */
@@ -19,21 +21,24 @@ const ChartOverview = ({ samples, levels, scrollX, viewportWidth, contentWidth }
     extrapolate: 'clamp',
   });
 
+  // One path per colour, because a long route has about 100 bars.
+  const columnWidth = viewportWidth / samples.length;
+  const pathByColor = {};
+  levels.forEach((level, index) => {
+    const color =
+      level === null ? colors.noForecast : getTemperatureColor(samples[index].hour.tempC);
+    const height = MIN_HEIGHT + (level ?? 0) * (MAX_HEIGHT - MIN_HEIGHT);
+    const barPath = `M${(index + 0.5) * columnWidth} ${MAX_HEIGHT}v${-height}`;
+    pathByColor[color] = (pathByColor[color] ?? '') + barPath;
+  });
+
   return (
     <View aria-hidden style={styles.overview}>
-      {samples.map(({ routeDistanceM, hour }, index) => (
-        <View
-          key={routeDistanceM}
-          style={[
-            styles.bar,
-            {
-              height: MIN_HEIGHT + (levels[index] ?? 0) * (MAX_HEIGHT - MIN_HEIGHT),
-              backgroundColor:
-                levels[index] === null ? colors.noForecast : getTemperatureColor(hour.tempC),
-            },
-          ]}
-        />
-      ))}
+      <Svg width={viewportWidth} height={MAX_HEIGHT}>
+        {Object.entries(pathByColor).map(([color, path]) => (
+          <Path key={color} d={path} stroke={color} strokeWidth={columnWidth - BAR_GAP} />
+        ))}
+      </Svg>
       <Animated.View
         style={[
           styles.frame,
@@ -57,15 +62,7 @@ ChartOverview.propTypes = {
 };
 
 const styles = StyleSheet.create({
-  overview: {
-    height: MAX_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: 1,
-    marginTop: 16,
-    marginBottom: FRAME_MARGIN,
-  },
-  bar: { flex: 1, borderRadius: 1.5 },
+  overview: { marginTop: 16, marginBottom: FRAME_MARGIN },
   frame: {
     position: 'absolute',
     top: -FRAME_MARGIN,

@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Card, SkeletonRows, Text } from '../../components';
@@ -47,6 +48,25 @@ const DepartureComparisonCard = ({ comparison = null, departAtMs, onSelect }) =>
     });
   };
 
+  const renderOption = (assessment) => {
+    const { level, isIncomplete, hasAdvisories } = summarizeRisk(assessment);
+    const value = assessment === first ? null : assessment.departAtMs;
+    const isNow = assessment.departAtMs === nowMs;
+    return (
+      <DepartureOption
+        key={value ?? 'first'}
+        timeText={isNow ? translate('trip.now') : formatters.formatClockTime(assessment.departAtMs)}
+        value={value}
+        level={level}
+        isIncomplete={isIncomplete}
+        hasAdvisories={hasAdvisories}
+        isBest={assessment === best}
+        isSelected={assessment.departAtMs === departAtMs}
+        onSelect={onSelect}
+      />
+    );
+  };
+
   return (
     <Card title={title}>
       <Text variant="caption" color="textSecondary">
@@ -61,20 +81,7 @@ const DepartureComparisonCard = ({ comparison = null, departAtMs, onSelect }) =>
         style={styles.scrollView}
         contentContainerStyle={styles.options}
       >
-        {assessments.map((assessment) => (
-          <DepartureOption
-            key={assessment === first ? 'first' : assessment.departAtMs}
-            timeText={
-              assessment.departAtMs === nowMs
-                ? translate('trip.now')
-                : formatters.formatClockTime(assessment.departAtMs)
-            }
-            risk={summarizeRisk(assessment)}
-            isBest={assessment === best}
-            isSelected={assessment.departAtMs === departAtMs}
-            onPress={() => onSelect(assessment === first ? null : assessment.departAtMs)}
-          />
-        ))}
+        {assessments.map(renderOption)}
       </ScrollView>
     </Card>
   );
@@ -96,4 +103,4 @@ const styles = StyleSheet.create({
   options: { paddingHorizontal: SPACING.card - 3, paddingVertical: 9 },
 });
 
-export default DepartureComparisonCard;
+export default memo(DepartureComparisonCard);

@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
 import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { WarningCard } from '../../components';
 import { tripPropType } from '../../components/trip/propTypes';
@@ -7,6 +8,7 @@ import { assessTrip, selectPassedIncidents } from '../../domain/trip/assessTrip'
 import { compareDepartureTimes } from '../../domain/trip/compareDepartureTimes';
 import { groupRouteItems } from '../../domain/trip/routeItems';
 import { useNow, useTranslation } from '../../hooks';
+import { SPACING } from '../../theme';
 import DepartureComparisonCard from './DepartureComparisonCard';
 import { describeRisk } from './describeRisk';
 import PendingRiskCard from './PendingRiskCard';
@@ -66,15 +68,17 @@ const LiveResult = ({ plan, requestedAtMs = null, savedTripId = undefined }) => 
       isSaved={isSaved}
       onSave={isLoading ? undefined : save}
     >
-      <WarningCard
-        warnings={assessment.advisories.flatMap(({ warning }) => warning ?? [])}
-        query={warningsQuery}
-      />
-      {isLoading ? (
-        <PendingRiskCard forecastQueries={forecastQueries} />
-      ) : (
-        <RiskCard assessment={assessment} description={description} />
-      )}
+      <View style={styles.riskSection}>
+        <WarningCard
+          warnings={assessment.advisories.flatMap(({ warning }) => warning ?? [])}
+          query={warningsQuery}
+        />
+        {isLoading ? (
+          <PendingRiskCard forecastQueries={forecastQueries} />
+        ) : (
+          <RiskCard assessment={assessment} description={description} />
+        )}
+      </View>
       <TemperatureCard samples={assessment.samples} forecastQueries={forecastQueries} />
       <DepartureComparisonCard
         comparison={comparison}
@@ -97,5 +101,9 @@ LiveResult.propTypes = {
   requestedAtMs: PropTypes.number,
   savedTripId: PropTypes.string,
 };
+
+const styles = StyleSheet.create({
+  riskSection: { gap: SPACING.betweenCards },
+});
 
 export default LiveResult;

@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 
 import { Card, RowList } from '../../components';
 import { assessmentPropType } from '../../components/trip/propTypes';
@@ -64,4 +65,4 @@ RiskCard.propTypes = {
   }).isRequired,
 };
 
-export default RiskCard;
+export default memo(RiskCard);

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import {
   Card,
@@ -108,4 +108,4 @@ RouteItemsCard.propTypes = {
   isPartlyAbroad: PropTypes.bool.isRequired,
 };
 
-export default RouteItemsCard;
+export default memo(RouteItemsCard);

@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, SourceFailure, sourceQueryPropType, Text } from '../../components';
@@ -67,4 +68,4 @@ const styles = StyleSheet.create({
   swatch: { width: 14, height: 14, borderRadius: 4 },
 });
 
-export default TemperatureCard;
+export default memo(TemperatureCard);

@@ -11,7 +11,9 @@ import TemperatureBar from './TemperatureBar';
 import TownLabel from './TownLabel';
 import { useScrollOffset } from './useScrollOffset';
 
-/** The bars with their towns and passing times. They scroll when they do not fit the card. */
+const getColumnKey = (_, index) => `${index}`;
+
+/** The bars with their towns and passing times. Only those near the viewport are rendered. */
 const TemperatureChart = ({ samples, forecastQueries }) => {
   const viewportWidth = useWindowDimensions().width - 2 * (SPACING.screen + SPACING.card);
   const fontScale = useFontScale();
@@ -25,52 +27,59 @@ const TemperatureChart = ({ samples, forecastQueries }) => {
   });
   const isScrollable = Math.round(contentWidth) > Math.round(viewportWidth);
 
-  const renderLabel = ({ index, left, textAlign }, labelIndex) => {
-    const { town, passingTimeMs } = samples[index];
-    const marginLeft = labelIndex === 0 ? 0 : left - labels[labelIndex - 1].left - labelWidth;
+  const getColumnLayout = (_, index) => ({
+    index,
+    length: columnWidth,
+    offset: SPACING.card + index * columnWidth,
+  });
+
+  const renderColumn = ({ item: level, index }) => {
+    const { town, passingTimeMs, hour } = samples[index];
+    const label = labels.find((item) => item.index === index);
     return (
-      <TownLabel
-        key={index}
-        name={town.name}
-        passingTimeMs={passingTimeMs}
-        departAtMs={samples[0].passingTimeMs}
-        width={labelWidth}
-        marginLeft={marginLeft}
-        textAlign={textAlign}
-      />
+      <View style={{ width: columnWidth }}>
+        <TemperatureBar
+          town={town}
+          passingTimeMs={passingTimeMs}
+          hour={hour}
+          level={level}
+          isLoading={!forecastQueries[index].data && !forecastQueries[index].errorCode}
+          width={columnWidth}
+        />
+        {label && (
+          <TownLabel
+            name={town.name}
+            passingTimeMs={passingTimeMs}
+            departAtMs={samples[0].passingTimeMs}
+            width={labelWidth}
+            marginLeft={label.left - index * columnWidth}
+            textAlign={label.textAlign}
+          />
+        )}
+      </View>
     );
   };
 
   return (
     <View style={styles.chart}>
-      <Animated.ScrollView
+      <Animated.FlatList
         horizontal
+        // Animated searches each prop for animated values, and `samples` holds every forecast.
+        data={levels}
+        keyExtractor={getColumnKey}
+        renderItem={renderColumn}
+        getItemLayout={getColumnLayout}
+        initialNumToRender={Math.ceil((viewportWidth + SPACING.card) / columnWidth)}
+        windowSize={5}
+        // A label is wider than its column, and Android would detach it while it is still visible.
+        removeClippedSubviews={false}
         scrollEnabled={isScrollable}
         showsHorizontalScrollIndicator={false}
         onScroll={handleScroll}
         scrollEventThrottle={16}
-        style={styles.scrollView}
+        style={styles.list}
         contentContainerStyle={styles.content}
-      >
-        <View style={styles.rows}>
-          <View style={styles.row}>
-            {samples.map(({ routeDistanceM, town, passingTimeMs, hour }, index) => (
-              <TemperatureBar
-                key={routeDistanceM}
-                town={town}
-                passingTimeMs={passingTimeMs}
-                hour={hour}
-                level={levels[index]}
-                isLoading={!forecastQueries[index].data && !forecastQueries[index].errorCode}
-                width={columnWidth}
-              />
-            ))}
-          </View>
-          <View aria-hidden style={styles.row}>
-            {labels.map(renderLabel)}
-          </View>
-        </View>
-      </Animated.ScrollView>
+      />
       {isScrollable && (
         <ChartOverview
           samples={samples}
@@ -91,10 +100,8 @@ TemperatureChart.propTypes = {
 
 const styles = StyleSheet.create({
   chart: { paddingVertical: 12 },
-  scrollView: { marginHorizontal: -SPACING.card },
+  list: { marginHorizontal: -SPACING.card },
   content: { paddingHorizontal: SPACING.card },
-  rows: { gap: 6 },
-  row: { flexDirection: 'row' },
 });
 
 export default TemperatureChart;

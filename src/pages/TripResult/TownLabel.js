@@ -9,7 +9,7 @@ import { formatPassingTime } from './describeRisk';
 const TownLabel = ({ name, passingTimeMs, departAtMs, width, marginLeft, textAlign }) => {
   const formatters = useFormatters();
   return (
-    <View style={{ width, marginLeft }}>
+    <View aria-hidden style={{ width, marginLeft, marginTop: 6 }}>
       <Text variant="caption" weight="medium" numberOfLines={1} style={{ textAlign }}>
         {name}
       </Text>

@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -91,4 +92,4 @@ const styles = StyleSheet.create({
   navigateButton: { flex: 1 },
 });
 
-export default TripActions;
+export default memo(TripActions);

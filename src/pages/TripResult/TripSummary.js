@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Tag, Text } from '../../components';
@@ -66,4 +67,4 @@ const styles = StyleSheet.create({
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: 6 },
 });
 
-export default TripSummary;
+export default memo(TripSummary);

@@ -17,12 +17,13 @@ export const useRouteForecasts = (samples) => {
     // The last two samples can round to one point, and `useQueries` needs distinct keys.
     const hashes = definitions.map(({ queryKey }) => hashKey(queryKey));
     const distinctHashes = [...new Set(hashes)];
+    const resultIndexes = hashes.map((hash) => distinctHashes.indexOf(hash));
     return {
       queries: distinctHashes.map((hash) =>
         buildQueryOptions(definitions[hashes.indexOf(hash)], isFocused),
       ),
       combine: (results) => {
-        const queries = hashes.map((hash) => toSourceQuery(results[distinctHashes.indexOf(hash)]));
+        const queries = resultIndexes.map((index) => toSourceQuery(results[index]));
         return { queries, forecasts: queries.map(({ data }) => data) };
       },
     };

@@ -192,6 +192,12 @@ describe('the temperature bars', () => {
     expect(getTemperatureBars().at(-1)).toHaveAccessibleName(/^Gävle, .*, no forecast$/);
   });
 
+  it('are rendered only near the viewport on a long trip', async () => {
+    await planTrip({ toName: 'Kiruna' });
+
+    expect(getTemperatureBars().length).toBeLessThan(30);
+  });
+
   it('are two for a short trip', async () => {
     await planTrip({ toName: 'Solna' });
 
