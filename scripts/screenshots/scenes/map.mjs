@@ -63,6 +63,9 @@ export default [
   createScene('sheet-cluster', async (app) => {
     await hideLayers(app, ['traffic']);
     await zoomBy(app, 1.3);
+    // On a narrow screen, the first press only splits the cluster.
+    await pressMarker(app, /^\d+ /);
+    await app.waitFor(ANIMATION_DURATION_MS);
     await pressMarker(app, /^\d+ /);
   }),
   createScene('sheet-filter', (app) => app.pressKey('map.filter')),

@@ -6,6 +6,8 @@ import { joinLabels } from '../../lib/formatters';
 import { MIN_TARGET_SIZE, RADIUS } from '../../theme';
 import { noticePropType } from './propTypes';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** A status message, and a button when it has an action. Without an icon it shows a spinner. */
 const Notice = ({ notice, style = undefined }) => {
   const { colors } = useAppTheme();
@@ -24,7 +26,7 @@ const Notice = ({ notice, style = undefined }) => {
           {actionLabel ? `${text} – ` : text}
           {actionLabel && (
             <Text variant="control" color="primary">
-              {actionLabel}
+              {actionLabel.replaceAll(' ', NO_BREAK_SPACE)}
             </Text>
           )}
         </Text>
