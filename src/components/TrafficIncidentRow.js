@@ -15,13 +15,15 @@ const TrafficIncidentRow = ({ incident, positionText = undefined }) => {
   const title = getTrafficIncidentTitle(incident, language);
   const closedText = translate('traffic.roadClosed');
   const needsClosedText = incident.isRoadClosed && !title.includes(closedText);
-  // A long-term notice's message rarely says where it is, and its location always does.
-  const text = (incident.isLongTerm && incident.locationDescription) || incident.message;
+  const { isLongTerm, locationDescription, message } = incident;
+  // A message rarely says where the incident is. For a long-term notice, only that matters.
+  const text =
+    (isLongTerm && locationDescription) || joinDetails(...new Set([message, locationDescription]));
 
   return (
     <ItemRow
       icon={getTrafficIncidentIcon(incident)}
-      color={incident.isLongTerm && !incident.isRoadClosed ? 'textSecondary' : 'traffic'}
+      color={isLongTerm && !incident.isRoadClosed ? 'textSecondary' : 'traffic'}
       title={title}
       trailingText={positionText}
       description={joinDetails(needsClosedText && closedText, text.replace(/\s+/g, ' '))}

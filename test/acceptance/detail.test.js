@@ -71,16 +71,26 @@ describe('a police event', () => {
 });
 
 describe('a traffic incident', () => {
-  it('without an end time lasts until further notice', async () => {
+  const renderWithIncident = () => {
     const deviation = buildDeviation({
       Message: 'Lastbil i diket.',
       StartTime: '2027-01-11T09:00:00.000+01:00',
       EndTime: undefined,
       Geometry: buildGeometry({ lat: 57.72, lon: 11.98 }),
     });
-    await renderApp({
+    return renderApp({
       modes: { traffic: { body: buildSituationResponse([buildSituation([deviation])]) } },
     });
+  };
+
+  it('names its location in its row', async () => {
+    await renderWithIncident();
+
+    expect(screen.getByText(/^Lastbil i diket\. · E6 vid Göteborg/)).toBeOnTheScreen();
+  });
+
+  it('without an end time lasts until further notice', async () => {
+    await renderWithIncident();
 
     await pressButton(/Lastbil i diket/);
 
