@@ -30,7 +30,8 @@ const Button = ({
     <Touchable
       label={label}
       onPress={onPress}
-      isDisabled={isDisabled || isBusy}
+      isDisabled={isDisabled}
+      isBusy={isBusy}
       style={[styles.button, { backgroundColor: colors[background] }, style]}
     >
       {isBusy && <ActivityIndicator color={colors[content]} />}

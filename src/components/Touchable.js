@@ -13,6 +13,7 @@ const Touchable = ({
   onPress,
   role = 'button',
   isDisabled = false,
+  isBusy = false,
   isSelected = undefined,
   isChecked = undefined,
   isExpanded = undefined,
@@ -33,7 +34,8 @@ const Touchable = ({
       aria-selected={isSelected}
       aria-checked={isChecked}
       aria-expanded={isExpanded}
-      disabled={isDisabled}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
       onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
@@ -52,6 +54,7 @@ Touchable.propTypes = {
   onPress: PropTypes.func.isRequired,
   role: PropTypes.oneOf(['button', 'link', 'menuitem', ...SELECTION_ROLES]),
   isDisabled: PropTypes.bool,
+  isBusy: PropTypes.bool,
   isSelected: PropTypes.bool,
   isChecked: PropTypes.bool,
   isExpanded: PropTypes.bool,

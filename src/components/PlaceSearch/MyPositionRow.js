@@ -37,7 +37,7 @@ const MyPositionRow = ({ onLocate }) => {
     <Card>
       <Touchable
         label={label}
-        isDisabled={isLocating}
+        isBusy={isLocating}
         onPress={isBlocked ? linking.openSettings : locateDevice}
         style={styles.row}
       >
@@ -57,7 +57,7 @@ const MyPositionRow = ({ onLocate }) => {
 MyPositionRow.propTypes = { onLocate: PropTypes.func.isRequired };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
   text: { flex: 1 },
 });
 
