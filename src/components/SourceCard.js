@@ -9,6 +9,9 @@ import SkeletonRows from './SkeletonRows';
 import SourceFailure from './SourceFailure';
 import UpdatedAtLabel from './UpdatedAtLabel';
 
+// The usual height of a loaded row, so that the cards below move little when the data arrives.
+const ROW_HEIGHT_BY_SOURCE = { police: 80, traffic: 80, news: 86, markets: 68 };
+
 /**
  * A card with every state of a source: loading, content, failed, offline, and cached with a failed
  * refresh. `children` is called with the query's data, and renders the empty state too.
@@ -25,7 +28,13 @@ const SourceCard = ({ title, query, sourceName, skeletonRowCount = undefined, ch
       {isLoading && sourceName === 'news' && (
         <Footnote icon="timer-sand" text={translate('source.waitingForNews')} />
       )}
-      {isLoading && <SkeletonRows rowCount={skeletonRowCount} hasIcon={sourceName !== 'news'} />}
+      {isLoading && (
+        <SkeletonRows
+          rowCount={skeletonRowCount}
+          rowHeight={ROW_HEIGHT_BY_SOURCE[sourceName]}
+          hasIcon={sourceName !== 'news'}
+        />
+      )}
       {data && children(data)}
       {data && hasFailed && !isOffline && <Divider />}
       <SourceFailure query={query} sourceName={sourceName} />

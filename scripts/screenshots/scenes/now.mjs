@@ -11,7 +11,14 @@ const atPlace = (devicePlaceName) => ({ initialControls: { devicePlaceName } });
 
 export default [
   { name: 'now-local' },
-  { name: 'now-local-end', run: (app) => app.scrollDown(3000) },
+  {
+    name: 'now-local-end',
+    run: (app) =>
+      app.page
+        .getByLabel(/^(Show all|Visa alla), /)
+        .last()
+        .scrollIntoViewIfNeeded(),
+  },
   { name: 'now-national', run: (app) => app.pressKey('now.levels.national') },
   { name: 'now-world', run: (app) => app.pressKey('now.levels.world') },
   { name: 'now-far-north', scenario: atPlace('Pajala') },
@@ -31,6 +38,8 @@ export default [
     run: async (app) => {
       await app.setControls({ modes: setAllModes('error') });
       await app.skipMinutes(31);
+      // An overdue poll starts after one second.
+      await app.waitFor(1500);
     },
   },
   {
