@@ -46,7 +46,9 @@ const DetailLayout = ({ title, tags, headline, byline, url, children }) => {
         <View style={styles.summary}>
           <View style={styles.tags}>{tags}</View>
           <Text
-            variant={headline.length > MAX_LARGE_HEADLINE_LENGTH ? 'cardTitle' : 'heading'}
+            variant={
+              isStacked || headline.length > MAX_LARGE_HEADLINE_LENGTH ? 'cardTitle' : 'heading'
+            }
             isSelectable
           >
             {headline}

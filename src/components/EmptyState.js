@@ -36,8 +36,8 @@ EmptyState.propTypes = {
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', paddingHorizontal: 12, paddingVertical: 28 },
-  title: { marginTop: 16, textAlign: 'center' },
-  description: { marginTop: 4, textAlign: 'center' },
+  title: { alignSelf: 'stretch', marginTop: 16, textAlign: 'center' },
+  description: { alignSelf: 'stretch', marginTop: 4, textAlign: 'center' },
   buttons: { alignSelf: 'stretch', gap: 10, marginTop: 20 },
 });
 

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     columnGap: 16,
     paddingVertical: 11,
   },
-  value: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
 });
 
 export default FieldCard;

@@ -21,32 +21,54 @@ const ItemRow = ({
   onPress = undefined,
 }) => {
   const isStacked = useIsStackedLayout();
-  const content = (
+  // With large text, a long word fits only when the badge is above the texts and not beside them.
+  const isBadgeAbove = isStacked && Boolean(description);
+  const style = [styles.row, !isBadgeAbove && styles.line];
+
+  const badge = <IconBadge icon={icon} color={color} iconColor={iconColor} />;
+  const trailingLabel = Boolean(trailingText) && (
+    <Text
+      variant="caption"
+      color="textSecondary"
+      style={isStacked ? styles.shrinkingText : styles.fixedText}
+    >
+      {trailingText}
+    </Text>
+  );
+  const indicator = trailingIcon && <Icon name={trailingIcon} color="textSecondary" />;
+  const titleLabel = (
+    <Text weight="semibold" style={styles.shrinkingText}>
+      {title}
+    </Text>
+  );
+  const descriptionLabel = Boolean(description) && (
+    // A pressable row leads to the full text; any other row must show all of it.
+    <Text variant="caption" color="textSecondary" numberOfLines={onPress && (isStacked ? 4 : 2)}>
+      {description}
+    </Text>
+  );
+
+  const content = isBadgeAbove ? (
     <>
-      <IconBadge icon={icon} color={color} iconColor={iconColor} />
+      <View style={[styles.line, styles.badgeLine]}>
+        {badge}
+        {trailingLabel}
+        {indicator}
+      </View>
+      {titleLabel}
+      {descriptionLabel}
+    </>
+  ) : (
+    <>
+      {badge}
       <View style={styles.texts}>
         <View style={!isStacked && styles.titleLine}>
-          <Text weight="semibold" style={styles.title}>
-            {title}
-          </Text>
-          {Boolean(trailingText) && (
-            <Text variant="caption" color="textSecondary" style={styles.trailingText}>
-              {trailingText}
-            </Text>
-          )}
+          {titleLabel}
+          {trailingLabel}
         </View>
-        {Boolean(description) && (
-          // A pressable row leads to the full text; any other row must show all of it.
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={onPress && (isStacked ? 4 : 2)}
-          >
-            {description}
-          </Text>
-        )}
+        {descriptionLabel}
       </View>
-      {trailingIcon && <Icon name={trailingIcon} color="textSecondary" />}
+      {indicator}
     </>
   );
 
@@ -55,12 +77,12 @@ const ItemRow = ({
       label={joinLabels(title, trailingText, description)}
       isExpanded={isExpanded}
       onPress={onPress}
-      style={styles.row}
+      style={style}
     >
       {content}
     </Touchable>
   ) : (
-    <View accessible style={styles.row}>
+    <View accessible style={style}>
       {content}
     </View>
   );
@@ -79,7 +101,9 @@ ItemRow.propTypes = {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11 },
+  row: { paddingVertical: 11 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  badgeLine: { justifyContent: 'space-between', marginBottom: 4 },
   texts: { flex: 1 },
   titleLine: {
     flexDirection: 'row',
@@ -87,8 +111,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 8,
   },
-  title: { flexShrink: 1 },
-  trailingText: { flexShrink: 0 },
+  shrinkingText: { flexShrink: 1 },
+  fixedText: { flexShrink: 0 },
 });
 
 export default ItemRow;

@@ -34,7 +34,7 @@ const OfflineMessage = () => {
       aria-live="polite"
     >
       <Icon name="cloud-off-outline" size={16} color="warning" />
-      <Text variant="caption" weight="semibold" color="warning" style={styles.text}>
+      <Text variant="control" color="warning" style={styles.text}>
         {message}
       </Text>
     </View>

@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-import { useClockValue, useFormatters, useIsStackedLayout, useTranslation } from '../hooks';
+import { useClockValue, useFormatters, useTranslation } from '../hooks';
 import { joinDetails } from '../lib/formatters';
 import { WARNING_APPEARANCE } from './itemAppearance';
 import ItemRow from './ItemRow';
 import { weatherWarningPropType } from './propTypes';
 
+const lowercaseFirstLetter = (text) => text.charAt(0).toLowerCase() + text.slice(1);
+
 const WarningRow = ({ warning }) => {
   const navigation = useNavigation();
   const { language, translate } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const isStacked = useIsStackedLayout();
   const { level, title, areaName, startTime, endTime } = warning;
   const { icon, color, iconColor } = WARNING_APPEARANCE[level];
   const period = useClockValue((nowMs) =>
@@ -20,7 +21,7 @@ const WarningRow = ({ warning }) => {
         Date.parse(startTime) <= nowMs
           ? translate('warnings.now')
           : formatDateTime(startTime, nowMs),
-      end: endTime && formatDateTime(endTime, nowMs),
+      end: endTime && lowercaseFirstLetter(formatDateTime(endTime, nowMs)),
     }),
   );
 
@@ -31,7 +32,7 @@ const WarningRow = ({ warning }) => {
       iconColor={iconColor}
       title={`${translate(`warnings.levels.${level}`)}: ${title[language]}`}
       description={joinDetails(period, areaName[language])}
-      trailingIcon={isStacked ? undefined : 'chevron-right'}
+      trailingIcon="chevron-right"
       onPress={() => navigation.navigate('WarningDetail', { warning })}
     />
   );

@@ -15,7 +15,7 @@ export const getDayOffset = (time, nowMs) =>
     (toStockholmTime(time).startOf('day') - toStockholmTime(nowMs).startOf('day')) / DAY_MS,
   );
 
-export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Joins the parts that have a value with a middle dot. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');

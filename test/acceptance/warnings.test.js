@@ -22,7 +22,7 @@ describe('Now Local', () => {
     await renderWithWarnings([{ approximateEnd: '2027-01-12T08:00:00Z' }]);
 
     expect(
-      queryButton('Yellow warning: Snowfall, Now – Tomorrow 09:00 · Western Jämtland'),
+      queryButton('Yellow warning: Snowfall, Now – tomorrow 09:00 · Western Jämtland'),
     ).toBeOnTheScreen();
   });
 

@@ -3,7 +3,7 @@ import { I18n } from 'i18n-js';
 import { createFormatters } from '../formatters';
 import * as namespaces from './translations';
 
-export const LANGUAGES = ['en', 'sv'];
+const LANGUAGES = ['en', 'sv'];
 
 /** Returns the language for a Settings value; `system` is the first supported device language. */
 export const resolveLanguage = (languageSetting, deviceLanguages) =>

@@ -13,7 +13,7 @@ export default {
     failedDescription: 'Type the name again.',
   },
   sv: {
-    label: 'Sök efter en plats',
+    label: 'Sök plats',
     suggestions: 'Förslag',
     noResultsTitle: 'Ingen plats heter ”%{query}”',
     noResultsDescription: {
