@@ -15,6 +15,13 @@ const LONG_TERM_MIN_AGE_MS = 8 * DAY_MS;
 const LARGE_TOWN_POPULATION = 40_000;
 const CITY_POPULATION = 250_000;
 const STRETCH_LENGTH_M = 800;
+// About 20 current situations nationwide, a handful of them accidents, as on a usual day.
+const ROAD_INTERVAL_MS = 12 * CURRENT_DURATION_MS;
+const TOWN_INTERVAL_MS = 6 * CURRENT_DURATION_MS;
+const CITY_INTERVAL_MS = 3 * CURRENT_DURATION_MS;
+// This stream always has a situation in progress, so that the default position shows one.
+const BUSY_ROAD_SEED = 'E6 Göteborg';
+const BUSY_ROAD_INTERVAL_MS = CURRENT_DURATION_MS / 2;
 
 // Roads curve, so a position on the straight line between two towns stays near the first one.
 const createRoadSite = (roadNumber, town, nextTown) => (random) => {
@@ -66,8 +73,9 @@ const listRoadStreams = (gazetteer) =>
     return towns.flatMap((town, index) => {
       const seed = `${roadNumber} ${town.name}`;
       const createSite = createRoadSite(roadNumber, town, towns[index + 1] ?? towns[index - 1]);
+      const intervalMs = seed === BUSY_ROAD_SEED ? BUSY_ROAD_INTERVAL_MS : ROAD_INTERVAL_MS;
       return [
-        createCurrentStream(seed, createSite, 5 * CURRENT_DURATION_MS),
+        createCurrentStream(seed, createSite, intervalMs),
         createLongTermStream(seed, createSite, LONG_TERM_ROAD_REPORTS),
       ];
     });
@@ -79,7 +87,7 @@ const listStreetStreams = (gazetteer) =>
     if (population < LARGE_TOWN_POPULATION) {
       return [];
     }
-    const intervalMs = CURRENT_DURATION_MS * (population < CITY_POPULATION ? 1 : 0.5);
+    const intervalMs = population < CITY_POPULATION ? TOWN_INTERVAL_MS : CITY_INTERVAL_MS;
     return [
       createCurrentStream(town.name, createStreetSite(town), intervalMs),
       createLongTermStream(town.name, createStreetSite(town), LONG_TERM_STREET_REPORTS),
