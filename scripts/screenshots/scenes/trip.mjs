@@ -21,7 +21,7 @@ const SAVED_TRIPS = {
         departAt: '2027-01-08T08:00:00.000Z',
         assessedAt: '2027-01-08T07:20:00.000Z',
       },
-      { fromName: 'Stockholm', toName: 'Uppsala' },
+      { fromName: 'Stockholm', toName: 'Uppsala', departAt: '2027-01-12T07:00:00.000Z' },
     ],
   },
 };
@@ -45,11 +45,11 @@ const planTrip = (toName, runAfter) => async (app) => {
   await runAfter?.(app);
 };
 
-const planDistantDeparture = async (app) => {
+const planDistantDeparture = (dayCount) => async (app) => {
   await openTab(app);
   await selectPlace(app, 'to', 'Gävle');
   await pressField(app, 'departure');
-  for (let dayCount = 0; dayCount < 12; dayCount += 1) {
+  for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
     await app.pressLabel('day 1');
   }
   await app.pressKey('trip.form.plan');
@@ -123,7 +123,8 @@ export default [
       news: 'error',
     }),
   ),
-  defineScene('no-forecast', planDistantDeparture),
+  defineScene('coarse-forecast', planDistantDeparture(5)),
+  defineScene('no-forecast', planDistantDeparture(12)),
   defineScene('no-route', planTrip('Kökar')),
   defineScene('routing-failed', planTrip('Uppsala'), withModes({ routing: 'error' })),
   defineScene(

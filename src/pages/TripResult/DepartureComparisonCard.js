@@ -71,6 +71,7 @@ const DepartureComparisonCard = ({ comparison = null, departAtMs, onSelect }) =>
     <Card title={title}>
       <Text variant="caption" color="textSecondary">
         {describeBest()}
+        {best?.advisories.length > 0 && ` ${translate('departures.hasAdvisories')}`}
         {best?.coverageGaps.length > 0 && ` ${translate('departures.incomplete')}`}
       </Text>
       <ScrollView

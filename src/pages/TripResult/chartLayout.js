@@ -29,20 +29,30 @@ export const layoutChart = ({ towns, viewportWidth, fontScale }) => {
   const columnWidth = Math.max(MIN_COLUMN_WIDTH * fontScale, viewportWidth / towns.length);
   const contentWidth = columnWidth * towns.length;
   const labelWidth = Math.min(LABEL_WIDTH * fontScale, contentWidth / 2);
-  const labels = [
-    { index: 0, left: 0, textAlign: 'left' },
-    { index: towns.length - 1, left: contentWidth - labelWidth, textAlign: 'right' },
-  ];
+  const centreLabel = (index) => ({
+    index,
+    left: (index + 0.5) * columnWidth - labelWidth / 2,
+    textAlign: 'center',
+  });
+  const lastIndex = towns.length - 1;
+  const labels =
+    columnWidth >= labelWidth
+      ? [centreLabel(0), centreLabel(lastIndex)]
+      : [
+          { index: 0, left: 0, textAlign: 'left' },
+          { index: lastIndex, left: contentWidth - labelWidth, textAlign: 'right' },
+        ];
 
   [...towns.keys()]
     .slice(1, -1)
     .sort((first, second) => towns[second].population - towns[first].population)
     .forEach((index) => {
-      const left = (index + 0.5) * columnWidth - labelWidth / 2;
+      const candidate = centreLabel(index);
       const isConflict = (label) =>
-        Math.abs(label.left - left) < labelWidth || towns[label.index].name === towns[index].name;
+        Math.abs(label.left - candidate.left) < labelWidth ||
+        towns[label.index].name === towns[index].name;
       if (!labels.some(isConflict)) {
-        labels.push({ index, left, textAlign: 'center' });
+        labels.push(candidate);
       }
     });
 

@@ -11,6 +11,7 @@ export default {
       noForecast: 'No departure can be recommended without an hourly forecast for the whole trip.',
       advisories: 'No departure avoids every warning and hazard. Tap one to compare.',
     },
+    hasAdvisories: 'A warning or hazard applies to every departure.',
     incomplete: 'This counts only what could be checked.',
     hazards: {
       warning: { one: 'a weather warning', other: '%{count} weather warnings' },
@@ -36,6 +37,7 @@ export default {
       noForecast: 'Ingen avresetid kan rekommenderas utan timprognos för hela resan.',
       advisories: 'Ingen avresetid undviker alla varningar och faror. Tryck på en för att jämföra.',
     },
+    hasAdvisories: 'En varning eller fara gäller för alla avresetider.',
     incomplete: 'Bara det som gick att kontrollera är medräknat.',
     hazards: {
       warning: { one: 'en vädervarning', other: '%{count} vädervarningar' },

@@ -217,6 +217,16 @@ describe('When to leave', () => {
     expect(screen.getByText('Best at 11:00, which avoids a traffic incident.')).toBeOnTheScreen();
   });
 
+  it('says that the best departure has an advisory', async () => {
+    const freezingRain = {
+      predominant_precipitation_type_at_surface: 3,
+      precipitation_amount_median: 1,
+    };
+    await planTrip({ modes: { weather: buildWeatherMode(freezingRain) } });
+
+    expect(screen.getByText(/A warning or hazard applies to every departure/)).toBeOnTheScreen();
+  });
+
   it('names no departure while a source fails', async () => {
     await planTrip({ modes: { ...modes, warnings: 'error' } });
 

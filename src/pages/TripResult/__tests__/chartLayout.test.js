@@ -12,6 +12,10 @@ describe('layoutChart', () => {
     expect(layoutTowns([1, 1]).contentWidth).toBe(326);
   });
 
+  it('centres the labels of 2 columns below their bars', () => {
+    expect(layoutTowns([1, 1]).labels.map(({ left }) => left)).toEqual([33.5, 196.5]);
+  });
+
   it('keeps 92 columns wide enough for their temperatures', () => {
     expect(layoutTowns(Array(92).fill(1)).columnWidth).toBe(32);
   });
