@@ -19,7 +19,10 @@ const Dialog = ({ title, description = undefined, onClose, children }) => {
       onBackdropPress={onClose}
       pressableProps={{ role: 'button', 'aria-label': translate('common.close') }}
       backdropStyle={{ backgroundColor: colors.backdrop }}
-      overlayStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+      overlayStyle={[
+        styles.dialog,
+        { backgroundColor: colors.surface, borderColor: colors.divider },
+      ]}
     >
       <ScrollView
         contentContainerStyle={styles.content}
@@ -54,6 +57,7 @@ const styles = StyleSheet.create({
     maxWidth: 380,
     maxHeight: '82%',
     padding: 0,
+    borderWidth: 1,
     borderRadius: RADIUS.card + 4,
   },
   content: { gap: 10, padding: 20 },
