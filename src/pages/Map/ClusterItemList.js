@@ -4,6 +4,7 @@ import PropTypes from 'prop-types';
 import { Divider } from '../../components';
 import { getItemPrecision } from '../../domain/mapItems';
 import { useContentPadding, useTranslation } from '../../hooks';
+import { joinLabels } from '../../lib/formatters';
 import { describeMapItem } from './describeMapItem';
 import MapItemRow from './MapItemRow';
 import { mapItemsPropType } from './propTypes';
@@ -15,7 +16,9 @@ const STICKY_HEADER_INDICES = [0];
 const ClusterItemList = ({ items, layer = null, onClose }) => {
   const localization = useTranslation();
   const contentPadding = useContentPadding();
-  const areaItem = items.find(getItemPrecision);
+  const areaNames = new Set(
+    items.filter(getItemPrecision).map((item) => describeMapItem(item, localization).placeName),
+  );
 
   return (
     <BottomSheetFlatList
@@ -28,7 +31,7 @@ const ClusterItemList = ({ items, layer = null, onClose }) => {
           icon="map-marker-multiple"
           color={layer ?? 'text'}
           title={localization.translate(`map.counts.${layer ?? 'mixed'}`, { count: items.length })}
-          subtitle={areaItem && describeMapItem(areaItem, localization).placeName}
+          subtitle={joinLabels(...areaNames)}
           onClose={onClose}
         />
       }

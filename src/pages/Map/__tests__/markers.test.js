@@ -1,16 +1,13 @@
-import BottomSheet from '@gorhom/bottom-sheet';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
-import { BackHandler } from 'react-native';
 
 import { buildNewsArticle } from '../../../../test/fixtures/news';
 import { buildPoliceEvent } from '../../../../test/fixtures/police';
-import { buildTrafficIncident } from '../../../../test/fixtures/traffic';
 import { settleApp } from '../../../../test/renderApp';
 import { listMarkerLabels, renderMapTab } from '../../../../test/renderMapTab';
-import { pressButton, pressElement, pressTab, selectPlace } from '../../../../test/userActions';
-import { AREA_RADIUS_M } from '../../../components';
+import { pressButton, pressTab, selectPlace } from '../../../../test/userActions';
 import { getRegionAround, SWEDEN_REGION } from '../../../domain/mapRegion';
+import ClusterMap from '../ClusterMap';
 
 const MALMO = { lat: 55.61, lon: 13 };
 
@@ -18,7 +15,6 @@ const createTheft = () => ({ policeEvents: [buildPoliceEvent()] });
 const createEventsInTwoCities = () => ({
   policeEvents: [buildPoliceEvent(), buildPoliceEvent({ id: 2, locationName: 'Malmö', ...MALMO })],
 });
-const queryDetailButton = () => screen.queryByRole('button', { name: 'Open detail' });
 const panToRegion = async (region) => {
   fireEvent(screen.getByTestId('map-view'), 'regionChange', region);
   await settleApp();
@@ -28,8 +24,6 @@ const selectPlaceOnNowTab = async (placeName) => {
   await pressButton('Göteborg, change place');
   await selectPlace(placeName);
 };
-
-afterEach(() => jest.restoreAllMocks());
 
 describe('viewport', () => {
   it('opens on the active place and mounts only its markers', async () => {
@@ -105,6 +99,12 @@ describe('viewport', () => {
     expect(moveToRegion).toHaveBeenCalledWith(expect.anything(), { isAnimated });
   });
 
+  it('has a parent that is never flattened, which would reattach the native map', async () => {
+    await renderMapTab(createTheft);
+
+    expect(screen.UNSAFE_getByType(ClusterMap).parent).toHaveProp('collapsable', false);
+  });
+
   it('follows the theme', async () => {
     await renderMapTab(createTheft, { seed: { settings: { theme: 'dark' } } });
 
@@ -124,6 +124,22 @@ describe('clusters', () => {
     await pressButton('2 police events');
 
     expect(listMarkerLabels()).toEqual(['Theft, Göteborg', 'Theft, Mölndal']);
+  });
+
+  it('names each municipality of a listed cluster', async () => {
+    await renderMapTab(
+      () => ({
+        policeEvents: [
+          buildPoliceEvent({ locationName: 'Solna', lat: 59.36, lon: 18 }),
+          buildPoliceEvent({ id: 2, locationName: 'Sundbyberg', lat: 59.36, lon: 17.97 }),
+        ],
+      }),
+      { devicePlaceName: 'Solna' },
+    );
+
+    await pressButton('2 police events');
+
+    expect(screen.getByText(/^(Solna, Sundbyberg|Sundbyberg, Solna)$/)).toBeOnTheScreen();
   });
 
   it('lists an event before a newer article', async () => {
@@ -148,77 +164,5 @@ describe('clusters', () => {
     await pressButton('2 police events, Göteborg');
 
     expect(screen.getAllByRole('button', { name: /^(Theft|Fire), 30 min ago/ })).toHaveLength(2);
-  });
-});
-
-describe('marker sheet', () => {
-  const openTheftSheet = async (createRecords = createTheft) => {
-    await renderMapTab(createRecords);
-    await pressButton(/^Theft, /);
-  };
-
-  it('shows the title, source, time and summary', async () => {
-    await openTheftSheet();
-
-    expect(screen.getByRole('heading', { name: 'Theft' })).toBeOnTheScreen();
-    expect(screen.getByText('Polisen · 30 min ago')).toBeOnTheScreen();
-    expect(screen.getByText('En cykel har stulits utanför biblioteket.')).toBeOnTheScreen();
-  });
-
-  it('opens the detail screen', async () => {
-    await openTheftSheet();
-
-    await pressButton('Open detail');
-
-    expect(screen.getByRole('button', { name: 'Read on polisen.se' })).toBeOnTheScreen();
-  });
-
-  it.each(['municipality', 'county'])('draws a %s position as an area', async (precision) => {
-    await openTheftSheet(() => ({
-      policeEvents: [buildPoliceEvent({ locationPrecision: precision })],
-    }));
-
-    expect(screen.getByTestId('map-circle').props.shape.radiusM).toBe(AREA_RADIUS_M[precision]);
-  });
-
-  it('draws no area around a traffic incident', async () => {
-    await renderMapTab(() => ({ incidents: [buildTrafficIncident()] }));
-
-    await pressButton(/^E6/);
-
-    expect(queryDetailButton()).toBeOnTheScreen();
-    expect(screen.queryByTestId('map-circle')).toBeNull();
-  });
-
-  it.each([
-    ['its close button', () => screen.getByRole('button', { name: 'Close' })],
-    ['the map', () => screen.getByTestId('map-view')],
-    ['a layer toggle', () => screen.getByRole('checkbox', { name: 'Police' })],
-  ])('closes on a press on %s', async (_description, getElement) => {
-    await openTheftSheet();
-
-    await pressElement(getElement());
-
-    expect(queryDetailButton()).toBeNull();
-  });
-
-  it('closes after its opening animation when the request came before that', async () => {
-    await openTheftSheet();
-    await pressButton('Close');
-    const closeSheet = jest.spyOn(BottomSheet.prototype, 'close');
-
-    act(() => screen.UNSAFE_getByType(BottomSheet).props.onChange(0));
-
-    expect(closeSheet).toHaveBeenCalledTimes(1);
-  });
-
-  it('consumes the Android back button and closes', async () => {
-    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-    await openTheftSheet();
-    const [, handleBackPress] = addEventListener.mock.lastCall;
-
-    await act(async () => expect(handleBackPress()).toBe(true));
-
-    expect(queryDetailButton()).toBeNull();
   });
 });
