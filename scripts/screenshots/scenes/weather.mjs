@@ -6,11 +6,13 @@ const TWENTY_PLACE_NAMES = [
   ...'Oslo Umeå Luleå Visby Lund Falun Gävle Kalmar'.split(' '),
   ...'Borås Örebro Uppsala Karlstad Mora Ystad Växjö Piteå'.split(' '),
 ];
-const RESORT_NAMES = ['Åre', 'Sälen', 'Vemdalen', 'Hemavan', 'Riksgränsen'];
+const RESORT_NAMES = ['Åre', 'Riksgränsen', 'Sälen', 'Vemdalen', 'Hemavan'];
 
 const openCard = async (app, name) => {
   await app.pressKey('weather.allPlaces');
   await app.pressLabel(new RegExp(`^${name},`));
+  // Waits until the pager has scrolled to the card, so that the next mouse event reaches it.
+  await app.page.getByRole('heading', { name }).hover();
 };
 
 const openMenu = async (app) => {
@@ -67,7 +69,6 @@ export default [
   defineScene('long-press', {
     run: async (app) => {
       await openCard(app, 'Kiruna');
-      await app.page.mouse.move(200, 240);
       await app.page.mouse.down();
       await app.page.getByRole('dialog').waitFor();
       await app.page.mouse.up();
