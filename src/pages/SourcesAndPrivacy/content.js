@@ -37,7 +37,8 @@ export const LICENCES = [
 
 /** The notice of `kommunkoder`, the package that supplies the list of municipalities. */
 export const MIT_NOTICE = {
-  title: 'MIT License (kommunkoder)',
+  title: 'MIT License',
+  packageName: 'kommunkoder',
   text: [
     'Copyright (c) Simon Johansson',
     'Permission is hereby granted, free of charge, to any person obtaining a copy of this software and associated documentation files (the "Software"), to deal in the Software without restriction, including without limitation the rights to use, copy, modify, merge, publish, distribute, sublicense, and/or sell copies of the Software, and to permit persons to whom the Software is furnished to do so, subject to the following conditions:',

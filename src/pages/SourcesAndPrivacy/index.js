@@ -75,6 +75,7 @@ const SourcesAndPrivacyPage = () => {
           <CreditRow
             isLink={false}
             title={MIT_NOTICE.title}
+            description={MIT_NOTICE.packageName}
             onPress={() => setIsNoticeOpen(true)}
           />
         </ListSection>

@@ -2,7 +2,7 @@ export default {
   en: {
     title: 'No account, no ads, no tracking',
     summary:
-      'Your places, trips and settings are stored on this phone (on an iPhone, also in its backup). Utkik has no server and collects nothing: it asks each provider directly.',
+      'Your places, trips and settings are stored on this phone, and on an iPhone also in your backup. Utkik has no server and collects nothing: it asks each provider directly.',
     emergencyTitle: 'In an emergency, call 112',
     emergencyDescription:
       'Utkik does not show public emergency alerts (VMA), and its reports can be late or incomplete.',
@@ -65,7 +65,7 @@ export default {
   sv: {
     title: 'Inget konto, ingen reklam, ingen spårning',
     summary:
-      'Dina platser, resor och inställningar sparas i den här telefonen (på iPhone även i säkerhetskopian). Utkik har ingen server och samlar inte in något, utan frågar varje källa direkt.',
+      'Dina platser, resor och inställningar sparas i den här telefonen, på iPhone även i din säkerhetskopia. Utkik har ingen server och samlar inte in något, utan frågar varje källa direkt.',
     emergencyTitle: 'Ring 112 i en nödsituation',
     emergencyDescription:
       'Utkik visar inga VMA (viktigt meddelande till allmänheten), och rapporterna kan vara sena eller ofullständiga.',

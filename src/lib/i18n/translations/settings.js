@@ -21,7 +21,7 @@ export default {
       language: 'Reports and headlines stay in the language they were written in.',
       forceReducedMotion: 'Swipes become crossfades, and the map jumps instead of flying.',
       mapLayers: 'The layers that are on when you open the map.',
-      tickers: 'World shows all that you choose. National shows the indices among them.',
+      tickers: 'On Now, World shows all that you choose and National only the indices.',
       clearCache:
         'Downloaded forecasts, reports and news are removed until you are online and load them again. Your places, trips and settings stay.',
     },
@@ -59,7 +59,7 @@ export default {
       language: 'Rapporter och rubriker visas på det språk de skrevs på.',
       forceReducedMotion: 'Svep blir övertoningar, och kartan hoppar i stället för att glida.',
       mapLayers: 'De lager som är på när du öppnar kartan.',
-      tickers: 'Världen visar alla du väljer. Sverige visar bara börsindex.',
+      tickers: 'Under Världen visas alla du väljer, under Sverige bara börsindex.',
       clearCache:
         'Hämtade prognoser, rapporter och nyheter tas bort tills du är uppkopplad och hämtar dem igen. Dina platser, resor och inställningar finns kvar.',
     },
