@@ -37,7 +37,7 @@ const PlaceSummaryRow = ({ card, onPress }) => {
   const status = translate(getStatusKey(weather));
   const temperature = currentHour && formatTemperature(currentHour.tempC);
   const wind = currentHour && formatWind(currentHour);
-  const amount = precipTotalMm && formatPrecipitationAmount(precipTotalMm, formatNumber);
+  const amount = precipTotalMm ? formatPrecipitationAmount(precipTotalMm, formatNumber) : null;
   const precipitation = amount && translate('weather.precipitationTotalValue', { amount });
 
   return (
@@ -55,31 +55,38 @@ const PlaceSummaryRow = ({ card, onPress }) => {
     >
       <GradientCard
         gradientName={getWeatherGradientName(currentHour?.symbol, isDay)}
-        style={[styles.card, !isStacked && styles.row]}
+        style={styles.card}
       >
-        <View style={[styles.texts, !isStacked && styles.fill]}>
-          <Text variant="cardTitle" color="onGradient" numberOfLines={isStacked ? 4 : 2}>
-            {card.name}
-          </Text>
-          <Text variant="caption" color="onGradientSecondary">
-            {joinDetails(card.subtitle, status)}
-          </Text>
-          {currentHour && (
-            <Text variant="caption" color="onGradientSecondary">
-              {joinDetails(wind, precipitation)}
+        <View style={!isStacked && styles.row}>
+          <View style={!isStacked && styles.fill}>
+            <Text variant="cardTitle" color="onGradient" numberOfLines={isStacked ? 4 : 2}>
+              {card.name}
             </Text>
-          )}
-          {query.errorCode && <UpdatedAtLabel query={query} color="onGradientSecondary" />}
-          {warningText && <WarningLabel text={warningText} />}
-        </View>
-        {currentHour && (
-          <View style={styles.row}>
-            <ConditionIcon symbol={currentHour.symbol} isDay={isDay} size={30} />
-            <Text variant="display" weight="light" color="onGradient">
-              {temperature}
+            <Text variant="caption" color="onGradientSecondary">
+              {card.subtitle}
             </Text>
           </View>
-        )}
+          {currentHour && (
+            <View style={styles.row}>
+              <ConditionIcon symbol={currentHour.symbol} isDay={isDay} size={30} />
+              <Text variant="display" weight="light" color="onGradient">
+                {temperature}
+              </Text>
+            </View>
+          )}
+        </View>
+        <View style={styles.details}>
+          <Text variant="caption" weight="medium" color="onGradient">
+            {joinDetails(status, wind)}
+          </Text>
+          {precipitation && (
+            <Text variant="caption" weight="medium" color="onGradientAccent">
+              {precipitation}
+            </Text>
+          )}
+        </View>
+        {query.errorCode && <UpdatedAtLabel query={query} color="onGradientSecondary" />}
+        {warningText && <WarningLabel text={warningText} />}
       </GradientCard>
     </Touchable>
   );
@@ -88,10 +95,15 @@ const PlaceSummaryRow = ({ card, onPress }) => {
 PlaceSummaryRow.propTypes = { card: cardPropType.isRequired, onPress: PropTypes.func.isRequired };
 
 const styles = StyleSheet.create({
-  card: { minHeight: 86, paddingHorizontal: SPACING.card, paddingVertical: 12 },
+  card: { gap: 4, paddingHorizontal: SPACING.card, paddingVertical: 12 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   fill: { flex: 1 },
-  texts: { gap: 2 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
 });
 
 export default PlaceSummaryRow;
