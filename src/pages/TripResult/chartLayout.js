@@ -1,6 +1,7 @@
 import { getTemperatureRange } from '../../domain/forecast';
 
-const MIN_COLUMN_WIDTH = 32;
+// Fits "−20°" with a gap to the next temperature.
+const MIN_COLUMN_WIDTH = 36;
 const LABEL_WIDTH = 96;
 // The scale ends on multiples of this, so most arriving forecasts resize no other bar.
 const SCALE_STEP_C = 5;

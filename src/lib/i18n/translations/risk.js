@@ -68,9 +68,9 @@ export default {
     zeroScore: 'Inga riskpoäng från %{sources}',
     sources: { traffic: 'trafik', police: 'polisrapporter', weather: 'väder' },
     sourceTitles: {
-      traffic: 'Trafik',
-      police: 'Polisrapporter',
-      weather: 'Väder',
+      traffic: 'Trafikläget',
+      police: 'Polisens rapporter',
+      weather: 'Vädret',
       warnings: 'Vädervarningar',
     },
     precipitationTypes: {
@@ -81,7 +81,7 @@ export default {
     },
     findings: {
       trafficIncident: '%{title} nära %{town}',
-      policeAccident: 'Polisrapport om trafikolycka i %{town}, %{time}',
+      policeAccident: 'Trafikolycka i %{town} %{time}, enligt polisen',
       freezingPrecipitation: '%{type} och %{temperature} nära %{town}, %{time}',
       strongWind: 'Vind på %{wind} nära %{town}, %{time}',
       heavyPrecipitation: 'Kraftig nederbörd, %{precipitation}, nära %{town}, %{time}',

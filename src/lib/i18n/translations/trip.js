@@ -15,7 +15,7 @@ export default {
       errors: {
         required: 'Choose a place to plan the trip',
         outsideRegion: 'Trips cover Sweden, Norway, Denmark and Finland',
-        tooClose: 'From and To must be more than 500 m apart',
+        tooClose: 'From and To must be more than 500\u00a0m apart',
         inPast: 'That time has passed. Choose a later one.',
       },
     },
@@ -93,7 +93,7 @@ export default {
       errors: {
         required: 'Välj en plats för att planera resan',
         outsideRegion: 'Resor kan planeras i Sverige, Norge, Danmark och Finland',
-        tooClose: 'Det måste vara mer än 500 m mellan start och mål',
+        tooClose: 'Det måste vara mer än 500\u00a0m mellan start och mål',
         inPast: 'Tiden har passerat. Välj en senare.',
       },
     },
@@ -133,7 +133,7 @@ export default {
       failedDescription: 'Något gick fel när rutten skulle beräknas.',
     },
     temperature: {
-      title: 'Temperatur på vägen',
+      title: 'Temperatur längs vägen',
       interval: 'var 20:e km',
       range: '%{min} till %{max}, kallast nära %{town}',
       constant: 'Omkring %{min}',

@@ -17,7 +17,7 @@ describe('layoutChart', () => {
   });
 
   it('keeps 92 columns wide enough for their temperatures', () => {
-    expect(layoutTowns(Array(92).fill(1)).columnWidth).toBe(32);
+    expect(layoutTowns(Array(92).fill(1)).columnWidth).toBe(36);
   });
 
   it('labels both ends and the largest town that fits between them', () => {
