@@ -159,6 +159,12 @@ describe('traffic list', () => {
     expect(getRowTitles()).toEqual(['E45 · Accident', 'E4 · Roadworks', 'Väg 848 · Roadworks']);
   });
 
+  it('starts with the long-term incidents expanded when there are no others', async () => {
+    await openList({ body: buildSituationResponse(situations.slice(-1)) });
+
+    expect(getRowTitles()).toEqual(['Väg 84 · Roadworks']);
+  });
+
   it('expands the long-term incidents', async () => {
     await openList();
 

@@ -39,13 +39,17 @@ const SearchableList = ({ sourceName, sections, categories, statusCard, renderIt
   const refreshControl = useRefreshControl();
   const listRef = useRef(null);
   const [filter, setFilter] = useState(EMPTY_FILTER);
-  const [isLongTermExpanded, setIsLongTermExpanded] = useState(false);
+  const [longTermChoice, setLongTermChoice] = useState(null);
 
   const { matchingSections, countByCategory } = useMemo(
     () => filterSections(sections, filter.text, filter.category),
     [sections, filter],
   );
   const hasEntries = sections.some((section) => section.entries.length > 0);
+  // Until the user chooses, the section is collapsed unless that would leave the screen empty.
+  const isLongTermExpanded =
+    longTermChoice ??
+    sections.every(({ kind, entries }) => kind === 'longTerm' || entries.length === 0);
   const hasSearchText = filter.text.trim() !== '';
   const isFiltered = hasSearchText || filter.category !== null;
 
@@ -68,7 +72,7 @@ const SearchableList = ({ sourceName, sections, categories, statusCard, renderIt
       <SectionHeader
         section={section}
         isExpanded={isExpanded}
-        onToggle={isCollapsible ? () => setIsLongTermExpanded(!isExpanded) : undefined}
+        onToggle={isCollapsible ? () => setLongTermChoice(!isExpanded) : undefined}
       />
     );
   };
