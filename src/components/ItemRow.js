@@ -22,7 +22,7 @@ const ItemRow = ({
 }) => {
   const isStacked = useIsStackedLayout();
   // With large text, a long word fits only when the badge is above the texts and not beside them.
-  const isBadgeAbove = isStacked && Boolean(description);
+  const isBadgeAbove = isStacked && Boolean(description || trailingIcon);
   const style = [styles.row, !isBadgeAbove && styles.line];
 
   const badge = <IconBadge icon={icon} color={color} iconColor={iconColor} />;

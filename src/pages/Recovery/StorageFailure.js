@@ -1,7 +1,8 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button, DeleteAllDataDialog } from '../../components';
+import { Button, DeleteAllDataDialog, TextButton } from '../../components';
 import { useActions, useTranslation } from '../../hooks';
 import RecoveryScreen from './RecoveryScreen';
 
@@ -20,10 +21,11 @@ const StorageFailure = ({ status }) => {
       {status === 'unreadable' && (
         <Button label={translate('common.retry')} onPress={loadRecords} />
       )}
-      <Button
-        variant="secondary"
+      <TextButton
+        color="danger"
         label={translate('storage.deleteAll')}
         onPress={() => setIsConfirming(true)}
+        style={styles.deleteButton}
       />
       {isConfirming && <DeleteAllDataDialog onClose={() => setIsConfirming(false)} />}
     </RecoveryScreen>
@@ -31,5 +33,9 @@ const StorageFailure = ({ status }) => {
 };
 
 StorageFailure.propTypes = { status: PropTypes.oneOf(['unreadable', 'newerFormat']).isRequired };
+
+const styles = StyleSheet.create({
+  deleteButton: { alignSelf: 'center' },
+});
 
 export default StorageFailure;
