@@ -80,7 +80,7 @@ const PlaceSummaryRow = ({ card, onPress }) => {
             {joinDetails(status, wind)}
           </Text>
           {precipitation && (
-            <Text variant="caption" weight="medium" color="onGradientAccent">
+            <Text variant="caption" weight="medium" color="onGradient">
               {precipitation}
             </Text>
           )}
