@@ -56,7 +56,7 @@ export default {
     feelsLikeValue: 'känns\u00a0som\u00a0%{temperature}',
     gusts: 'Vindbyar',
     gustsValue: 'Vindbyar %{speed}',
-    precipitationTotal: 'Totalt på 24 tim',
+    precipitationTotal: 'Totalt på 24\u00a0tim',
     precipitationTotalValue: '%{amount} på 24 tim',
     range: '%{min} till %{max}',
     sunrise: 'Soluppgång',
