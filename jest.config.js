@@ -14,7 +14,6 @@ const UNCOMPILED_PACKAGES = [
   'toastify-react-native',
   'supercluster',
   'kdbush',
-  'geokdbush',
   'tinyqueue',
   'p-queue',
   'p-timeout',

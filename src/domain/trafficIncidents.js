@@ -39,6 +39,15 @@ export const isPriorityIncident = (incident) => getPriority(incident) > 0;
 export const isIncidentActive = ({ startTime, endTime }, timeMs) =>
   Date.parse(startTime) <= timeMs && (endTime === null || timeMs <= Date.parse(endTime));
 
+/**
+ * Returns the latest time, up to `nowMs`, at which an incident started or ended. The same incidents
+ * are active then as at `nowMs`, but the value changes far less often than the clock.
+ */
+export const getLastActivityChangeMs = (incidents, nowMs) =>
+  incidents
+    .flatMap(({ startTime, endTime }) => [Date.parse(startTime), Date.parse(endTime) + 1])
+    .reduce((latestMs, timeMs) => (timeMs <= nowMs ? Math.max(latestMs, timeMs) : latestMs), 0);
+
 /** Sorts long-term incidents last, then accidents and closures first, then by severity and age. */
 export const sortIncidents = (incidents) =>
   [...incidents].sort(

@@ -5,6 +5,7 @@ export * from './useClock';
 export * from './useDistanceField';
 export * from './useExternalLinks';
 export * from './useGoBack';
+export * from './useLocalTraffic';
 export * from './usePlaceSearch';
 export * from './usePlaces';
 export * from './useRecords';

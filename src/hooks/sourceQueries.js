@@ -1,4 +1,4 @@
-import { LOCAL_RADIUS_M, roundPoint } from '../domain/distance';
+import { roundPoint } from '../domain/distance';
 import { TICKERS } from '../domain/tickers';
 import { MINUTE_MS } from '../lib/durations';
 import SourceError from '../sources/SourceError';
@@ -35,9 +35,6 @@ export const useTrafficIncidents = (circles, options) => {
     ...options,
   });
 };
-
-export const useLocalTrafficIncidents = (place, options) =>
-  useTrafficIncidents([{ ...roundPoint(place), radiusM: LOCAL_RADIUS_M }], options);
 
 /** `places` applies to the `local` scope: one place, or the towns along a route. */
 export const useArticles = (scope, places, options) => {

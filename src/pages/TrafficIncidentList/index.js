@@ -10,23 +10,18 @@ import {
   TrafficIncidentRow,
 } from '../../components';
 import { buildTrafficSections } from '../../domain/listSections';
-import { selectLocalIncidents, TRAFFIC_CATEGORIES } from '../../domain/trafficIncidents';
-import { useFormatters, useLocalTrafficIncidents, useNow, useTranslation } from '../../hooks';
+import { TRAFFIC_CATEGORIES } from '../../domain/trafficIncidents';
+import { useFormatters, useLocalTraffic, useTranslation } from '../../hooks';
 import { translateTrafficType } from '../../lib/i18n/trafficTypes';
 
 const TrafficIncidentListPage = ({ route }) => {
   const { place } = route.params;
   const { language, translate } = useTranslation();
   const { formatDistance } = useFormatters();
-  const query = useLocalTrafficIncidents(place);
-  const nowMs = useNow();
+  const { query, localIncidents } = useLocalTraffic(place);
   const sections = useMemo(
-    () =>
-      buildTrafficSections(
-        selectLocalIncidents(query.data?.incidents ?? [], place, nowMs),
-        (type) => translateTrafficType(type, language),
-      ),
-    [query.data, place, nowMs, language],
+    () => buildTrafficSections(localIncidents, (type) => translateTrafficType(type, language)),
+    [localIncidents, language],
   );
 
   const renderStatus = ({ isComplete }) =>
