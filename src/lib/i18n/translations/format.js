@@ -12,8 +12,8 @@ export default {
   },
   sv: {
     justNow: 'nyss',
-    minutesAgo: '%{minutes} min sedan',
-    hoursAgo: '%{hours} tim sedan',
+    minutesAgo: 'för %{minutes} min sedan',
+    hoursAgo: 'för %{hours} tim sedan',
     today: 'I dag',
     yesterday: 'I går',
     tomorrow: 'I morgon',
