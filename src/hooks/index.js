@@ -7,6 +7,7 @@ export * from './useExternalLinks';
 export * from './useGoBack';
 export * from './useLocalTraffic';
 export * from './usePlaceSearch';
+export * from './usePlaceWeather';
 export * from './usePlaces';
 export * from './useRecords';
 export * from './useRunEdit';

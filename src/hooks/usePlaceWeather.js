@@ -1,10 +1,11 @@
-import { findCurrentHour, getPrecipitationTotalMm } from '../../domain/forecast';
-import { isDaylight } from '../../domain/sun';
-import { useClockValue, useForecast } from '../../hooks';
-import { MINUTE_MS } from '../../lib/durations';
+import { findCurrentHour, getPrecipitationTotalMm } from '../domain/forecast';
+import { isDaylight } from '../domain/sun';
+import { MINUTE_MS } from '../lib/durations';
+import { useForecast } from './sourceQueries';
+import { useClockValue } from './useClock';
 
 /** The span of the hourly strip, the comparison chart and `precipTotalMm`. */
-export const HOUR_COUNT = 24;
+export const FORECAST_HOUR_COUNT = 24;
 
 const HALF_HOUR_MS = 30 * MINUTE_MS;
 
@@ -19,6 +20,6 @@ export const usePlaceWeather = (place) => {
   const isDay = useClockValue((clockMs) => isDaylight(place, clockMs));
   const hours = query.data?.hours ?? [];
   const currentHour = findCurrentHour(hours, nowMs);
-  const precipTotalMm = getPrecipitationTotalMm(hours, nowMs, HOUR_COUNT);
+  const precipTotalMm = getPrecipitationTotalMm(hours, nowMs, FORECAST_HOUR_COUNT);
   return { query, hours, nowMs, isDay, currentHour, precipTotalMm };
 };

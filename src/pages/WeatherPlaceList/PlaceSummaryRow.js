@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { GradientCard, Text, Touchable, UpdatedAtLabel } from '../../components';
 import { getConditionKey, getWeatherGradientName } from '../../domain/weatherConditions';
-import { useFormatters, useIsStackedLayout, useTranslation } from '../../hooks';
+import { useFormatters, useIsStackedLayout, usePlaceWeather, useTranslation } from '../../hooks';
 import { joinDetails, joinLabels } from '../../lib/formatters';
 import { SPACING } from '../../theme';
 import ConditionIcon from '../Weather/ConditionIcon';
 import { formatPrecipitationAmount } from '../Weather/formatPrecipitationAmount';
 import { cardPropType } from '../Weather/propTypes';
-import { usePlaceWeather } from '../Weather/usePlaceWeather';
 import { useWarningText } from '../Weather/useWarningText';
 import WarningLabel from '../Weather/WarningLabel';
 

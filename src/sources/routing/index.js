@@ -1,4 +1,3 @@
-/* global require */
 import { isInNordicRegion } from '../../domain/countries';
 import { createRoute } from './createRoute';
 import { findLegs } from './findLegs';

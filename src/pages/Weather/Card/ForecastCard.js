@@ -3,10 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { MissingForecastCard, SourceFailure, Text, WeatherMetrics } from '../../../components';
 import { getWeatherGradientName } from '../../../domain/weatherConditions';
-import { useTranslation } from '../../../hooks';
+import { usePlaceWeather, useTranslation } from '../../../hooks';
 import PlaceWarnings from '../PlaceWarnings';
 import { cardPropType } from '../propTypes';
-import { usePlaceWeather } from '../usePlaceWeather';
 import CardFrame from './CardFrame';
 import CardSkeleton from './CardSkeleton';
 import CurrentConditions from './CurrentConditions';

@@ -7,12 +7,17 @@ import Svg, { Path } from 'react-native-svg';
 import { placePropType, Text } from '../../../components';
 import { getTemperatureRange, selectNextHours } from '../../../domain/forecast';
 import { summarizeForecast } from '../../../domain/forecastSummary';
-import { useAppTheme, useFontScale, useFormatters, useTranslation } from '../../../hooks';
+import {
+  FORECAST_HOUR_COUNT,
+  useAppTheme,
+  useFontScale,
+  useFormatters,
+  useTranslation,
+} from '../../../hooks';
 import { joinDetails } from '../../../lib/formatters';
 import { RADIUS } from '../../../theme';
 import { createCurvePath } from '../createCurvePath';
 import { hoursPropType } from '../propTypes';
-import { HOUR_COUNT } from '../usePlaceWeather';
 import HourColumn, { CURVE_AREA } from './HourColumn';
 
 const COLUMN_WIDTH = 50;
@@ -37,7 +42,7 @@ const HourlyStrip = ({ place, hours, nowMs }) => {
   const { formatClockTime, formatWindSpeed } = useFormatters();
   const columnWidth = COLUMN_WIDTH * useFontScale();
 
-  const nextHours = selectNextHours(hours, nowMs, HOUR_COUNT);
+  const nextHours = selectNextHours(hours, nowMs, FORECAST_HOUR_COUNT);
   const summary = summarizeForecast(hours, nowMs);
   const { gustMs } = nextHours[0];
   const offsets = getCurveOffsets(nextHours);

@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MissingForecastCard } from '../../../components';
-import { useIsStackedLayout } from '../../../hooks';
+import { useIsStackedLayout, usePlaceWeather } from '../../../hooks';
 import { SPACING } from '../../../theme';
 import PlaceWarnings from '../PlaceWarnings';
 import { cardsPropType } from '../propTypes';
-import { usePlaceWeather } from '../usePlaceWeather';
 import { POSITION_CARD_ID } from '../useWeatherCards';
 import CardPicker from './CardPicker';
 import ComparisonChart from './ComparisonChart';

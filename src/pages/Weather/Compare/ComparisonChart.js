@@ -4,13 +4,18 @@ import Svg, { G, Line, Path, Text as SvgText } from 'react-native-svg';
 
 import { Card, Tag } from '../../../components';
 import { getTemperatureRange, selectNextHours } from '../../../domain/forecast';
-import { useAppTheme, useFontScale, useFormatters, useTranslation } from '../../../hooks';
+import {
+  FORECAST_HOUR_COUNT,
+  useAppTheme,
+  useFontScale,
+  useFormatters,
+  useTranslation,
+} from '../../../hooks';
 import { HOUR_MS } from '../../../lib/durations';
 import { joinLabels } from '../../../lib/formatters';
 import { FONT_FAMILIES, SPACING } from '../../../theme';
 import { createCurvePath } from '../createCurvePath';
 import { sidePropType } from '../propTypes';
-import { HOUR_COUNT } from '../usePlaceWeather';
 import { getAxisTicks } from './getAxisTicks';
 
 const HOUR_TICKS = [0, 6, 12, 18, 24];
@@ -24,7 +29,7 @@ const SERIES_STYLES = [
 ];
 
 const createSeries = ({ card, name, weather }, index) => {
-  const hours = selectNextHours(weather.hours, weather.nowMs, HOUR_COUNT).filter(
+  const hours = selectNextHours(weather.hours, weather.nowMs, FORECAST_HOUR_COUNT).filter(
     ({ tempC }) => tempC !== null,
   );
   const range = getTemperatureRange(hours.map(({ tempC }) => tempC));
@@ -50,7 +55,7 @@ const ComparisonChart = ({ sides }) => {
   const startMs = Math.min(...seriesList.map(({ hours }) => Date.parse(hours[0].time)));
   const plot = { left: 3 * fontSize, right: width - fontSize, top: fontSize };
   const getX = (timeMs) =>
-    plot.left + ((timeMs - startMs) / (HOUR_COUNT * HOUR_MS)) * (plot.right - plot.left);
+    plot.left + ((timeMs - startMs) / (FORECAST_HOUR_COUNT * HOUR_MS)) * (plot.right - plot.left);
   const getY = (tempC) =>
     plot.top + ((ticksC[0] - tempC) / (ticksC[0] - ticksC.at(-1))) * PLOT_HEIGHT;
   const height = plot.top + PLOT_HEIGHT + 2.2 * fontSize;
