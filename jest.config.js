@@ -38,4 +38,6 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // The first whole-app test of a run also pays for transforming the modules that it loads.
   testTimeout: 60_000,
+  // A worker keeps the modules of finished test files, and with a large heap it exits too slowly.
+  workerIdleMemoryLimit: '600MB',
 };
