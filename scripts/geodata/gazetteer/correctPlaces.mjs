@@ -26,9 +26,10 @@ const CORRECTIONS_BY_ID = {
   2720437: { aliases: ['Öland'] }, // Borgholm.
   3041732: { aliases: ['Åland'] }, // Mariehamn.
   2614553: { aliases: ['Bornholm'] }, // Rønne.
+  3133819: { aliases: ['Trysil'] }, // Innbygda.
 };
 
-/** Removes the defective GeoNames rows, corrects municipality codes and adds island names. */
+/** Removes the defective GeoNames rows, corrects municipality codes and adds island and resort names. */
 export const correctPlaces = (places) =>
   places
     .filter(({ id }) => !DROPPED_IDS.has(id))
