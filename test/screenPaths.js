@@ -68,7 +68,7 @@ export const STATE_PATHS = {
 
 export const getStepControl = ({ role, name }) => screen.getAllByRole(role, { name })[0];
 
-export const pressSteps = async (steps) => {
+const pressSteps = async (steps) => {
   for (const step of steps) {
     await pressElement(getStepControl(step));
   }

@@ -1,7 +1,7 @@
 /** @typedef {{ lat: number, lon: number }} Point */
 
 export const LOCAL_RADIUS_M = 25_000;
-export const EARTH_RADIUS_M = 6_371_008.8;
+const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_LATITUDE_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 

@@ -27,10 +27,10 @@ const getCellIndex = ({ x, y }, size) =>
 const formatLine = (line, camera, size) => {
   const positions = line.map((position) => toScreenPosition(position, camera, size));
   const cellIndexes = positions.map((position) => getCellIndex(position, size));
-  const keptPositions = [];
+  const retainedPositions = [];
   positions.forEach((position, index) => {
     const cellIndex = cellIndexes[index];
-    const previous = keptPositions.at(-1);
+    const previous = retainedPositions.at(-1);
     const isInsideCell =
       cellIndex === cellIndexes[index - 1] && cellIndex === cellIndexes[index + 1];
     const isRedundant =
@@ -38,13 +38,13 @@ const formatLine = (line, camera, size) => {
       (cellIndex !== 0 ||
         Math.hypot(position.x - previous.x, position.y - previous.y) < MIN_SEGMENT_LENGTH);
     if (!isRedundant) {
-      keptPositions.push(position);
+      retainedPositions.push(position);
     }
   });
   const isOutsideView = cellIndexes.every((index) => index !== 0 && index === cellIndexes[0]);
   return isOutsideView
     ? ''
-    : `M${keptPositions.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+    : `M${retainedPositions.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
 };
 
 /** Returns SVG path data for `lines` of world positions, without the vertices that cannot be seen. */

@@ -33,15 +33,15 @@ const unwrapLongitudes = (line) => {
 };
 
 const simplifyLine = (line) => {
-  const keptPositions = [line[0]];
+  const retainedPositions = [line[0]];
   for (const position of line.slice(1, -1)) {
-    const [previousLon, previousLat] = keptPositions.at(-1);
+    const [previousLon, previousLat] = retainedPositions.at(-1);
     const spacing = isInDetailBounds(position) ? DETAIL_SPACING_DEGREES : WORLD_SPACING_DEGREES;
     if (Math.hypot(position[0] - previousLon, position[1] - previousLat) >= spacing) {
-      keptPositions.push(position);
+      retainedPositions.push(position);
     }
   }
-  return [...keptPositions, line.at(-1)];
+  return [...retainedPositions, line.at(-1)];
 };
 
 const encodeLines = (lines, minPositionCount) =>
