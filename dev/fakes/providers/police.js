@@ -12,6 +12,8 @@ const SUMMARY_UTC_HOUR = 5;
 const PUBLICATION_DELAY_MS = 4 * MINUTE_MS;
 // Ids are `interval index * ID_STRIDE + area index`. Sweden has 290 municipalities and 21 counties.
 const ID_STRIDE = 400;
+// A prime above the number of reports, so that a town uses all of them before it repeats one.
+const REPORT_STRIDE = 97;
 
 // About 4 h for a million inhabitants, 19 h for 100,000 and 6 days for 5,000.
 const getEventIntervalMs = (population) => (60_000 / population ** 0.7) * HOUR_MS;
@@ -53,10 +55,10 @@ const listMunicipalityEvents = (gazetteer, countyLocations, endMs) =>
       startMs: endMs - FEED_DURATION_MS,
       endMs,
     };
-    return listOccurrences(municipality.name, range).map(({ index, random, timeMs }) => ({
+    return listOccurrences(municipality.name, range).map(({ index, timeMs }) => ({
       id: index * ID_STRIDE + areaIndex,
       timeMs,
-      report: random.pickItem(POLICE_REPORTS),
+      report: POLICE_REPORTS[((index + areaIndex) * REPORT_STRIDE) % POLICE_REPORTS.length],
       areaName: municipality.name,
       location: countyLocations.find(({ name }) => name === municipality.county),
     }));
