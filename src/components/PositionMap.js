@@ -3,6 +3,7 @@ import PropTypes from 'prop-types';
 import { getRegionAround } from '../domain/mapRegion';
 import { useAppTheme, useTranslation } from '../hooks';
 import MiniMap from './MiniMap';
+import { pointPropType } from './propTypes';
 
 const EXACT_VIEW_RADIUS_M = 4000;
 const AREA_VIEW_FACTOR = 1.5;
@@ -41,11 +42,6 @@ const PositionMap = ({
     />
   );
 };
-
-const pointPropType = PropTypes.shape({
-  lat: PropTypes.number.isRequired,
-  lon: PropTypes.number.isRequired,
-});
 
 PositionMap.propTypes = {
   point: pointPropType.isRequired,

@@ -1,7 +1,8 @@
 import PropTypes from 'prop-types';
 
-const pointFields = { lat: PropTypes.number.isRequired, lon: PropTypes.number.isRequired };
-const pointsPropType = PropTypes.arrayOf(PropTypes.shape(pointFields));
+import { pointFields, pointPropType, stylePropType } from './propTypes';
+
+const pointsPropType = PropTypes.arrayOf(pointPropType);
 // A colour is #RRGGBB, so that a view can append the alpha channel of a fill.
 const shapeFields = { id: PropTypes.string.isRequired, color: PropTypes.string.isRequired };
 
@@ -54,6 +55,6 @@ export const mapViewPropTypes = {
   onMarkerPress: PropTypes.func,
   onPress: PropTypes.func,
   onRegionChange: PropTypes.func,
-  style: PropTypes.oneOfType([PropTypes.object, PropTypes.array]),
+  style: stylePropType,
   ref: PropTypes.shape({ current: PropTypes.shape({ moveToRegion: PropTypes.func }) }),
 };

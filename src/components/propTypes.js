@@ -1,6 +1,8 @@
 import PropTypes from 'prop-types';
 
-const pointFields = { lat: PropTypes.number.isRequired, lon: PropTypes.number.isRequired };
+export const pointFields = { lat: PropTypes.number.isRequired, lon: PropTypes.number.isRequired };
+
+export const pointPropType = PropTypes.shape(pointFields);
 
 export const stylePropType = PropTypes.oneOfType([PropTypes.object, PropTypes.array]);
 
@@ -63,7 +65,7 @@ export const trafficIncidentPropType = PropTypes.shape({
   severity: PropTypes.number.isRequired,
   startTime: PropTypes.string.isRequired,
   endTime: PropTypes.string,
-  lines: PropTypes.arrayOf(PropTypes.arrayOf(PropTypes.shape(pointFields))).isRequired,
+  lines: PropTypes.arrayOf(PropTypes.arrayOf(pointPropType)).isRequired,
   roadNumber: PropTypes.string,
   locationDescription: PropTypes.string,
   isRoadClosed: PropTypes.bool.isRequired,
